@@ -1,0 +1,13 @@
+- { id: climbing, interestId: climbing, name: Climbing }
+- { id: hiking, interestId: hiking, name: Hiking }
+- { id: surfing, interestId: surfing, name: Surfing }
+- { id: cycling, interestId: cycling, name: Cycling }
+- { id: paddling, interestId: paddling, name: Paddling }
+- { id: diving, interestId: diving, name: Diving }
+- { id: skiing, interestId: skiing, name: Skiing }
+- { id: martial-arts, interestId: martial-arts, name: Martial arts }
+- { id: swimming, interestId: swimming, name: Swimming }
+- { id: yoga, interestId: yoga, name: Yoga }
+- { id: meditation, interestId: meditation, name: Meditation }
+- { id: dancing, interestId: dancing, name: Partner dancing }
+- { id: cooking, interestId: cooking, name: Cooking }

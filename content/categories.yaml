@@ -1,0 +1,10 @@
+- { id: food, name: Food }
+- { id: coffee, name: Coffee & books }
+- { id: bars, name: Bars }
+- { id: music, name: Music & stage }
+- { id: art, name: Art & museums }
+- { id: history, name: History & streets }
+- { id: nature, name: Nature & views }
+- { id: sport, name: Sport & adventure }
+- { id: baths, name: Baths & calm }
+- { id: markets, name: Markets & workshops }

@@ -1,0 +1,7 @@
+name: Athens
+countryCode: GR
+region: europe
+lat: 37.984
+lon: 23.728
+timezone: Europe/Athens
+tier: wanderer

@@ -1,0 +1,7 @@
+name: Hamburg
+countryCode: DE
+region: europe
+lat: 53.551
+lon: 9.993
+timezone: Europe/Berlin
+tier: wanderer

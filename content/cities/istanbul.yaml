@@ -1,0 +1,7 @@
+name: Istanbul
+countryCode: TR
+region: middle-east-caucasus
+lat: 41.014
+lon: 28.95
+timezone: Europe/Istanbul
+tier: free

@@ -1,0 +1,7 @@
+name: Reykjavík
+countryCode: IS
+region: europe
+lat: 64.135
+lon: -21.895
+timezone: Atlantic/Reykjavik
+tier: wanderer
