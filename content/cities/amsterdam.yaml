@@ -5,3 +5,159 @@ lat: 52.374
 lon: 4.89
 timezone: Europe/Amsterdam
 tier: wanderer
+
+places:
+  - id: amsterdam-stubbes-haring
+    name: Stubbe's Haring
+    categoryId: food
+    interestIds: [street-food, seafood, local-classics]
+    lat: 52.3789
+    lon: 4.8942
+    address: Singel, at the Haarlemmersluis
+    soloScore: 87
+    socialScore: 32
+    costLevel: 1
+    costNote: A herring with onion and pickle is a snack-money lunch, a little more in a bun.
+    durationMin: 15
+    bestTime: Lunchtime in the second half of the week, above all in June when the new catch is in.
+    whyAlone: The stall stands on a lock bridge, and everyone eats the same way, upright at the rail with a paper flag for a fork.
+    safetyNote: A busy cycle route crosses the bridge, so look before stepping back from the counter.
+
+  - id: amsterdam-hap-hmm
+    name: Hap-Hmm
+    categoryId: food
+    interestIds: [local-classics]
+    lat: 52.3637
+    lon: 4.8763
+    address: Eerste Helmersstraat 33
+    soloScore: 78
+    socialScore: 43
+    costLevel: 2
+    costNote: Mains arrive with potatoes and vegetables, for well under Leidseplein prices.
+    durationMin: 60
+    hours: Mon-Fri 17:00-21:15
+    bestTime: At 17:00, the Dutch dinner hour, before the wait begins.
+    whyAlone: It has fed meatballs and stew to neighbours who did not feel like cooking for one since 1935, in what still feels like a front room.
+    safetyNote: Walk back by the Overtoom after dark instead of through the Vondelpark.
+
+  - id: amsterdam-wynand-fockink
+    name: Wynand Fockink
+    categoryId: bars
+    interestIds: [local-bars, local-spirits]
+    lat: 52.3723
+    lon: 4.8954
+    address: Pijlsteeg 31
+    soloScore: 63
+    socialScore: 81
+    costLevel: 2
+    costNote: Each tulip glass costs about as much as a beer, with aged jenevers a bit more.
+    durationMin: 40
+    hours: Daily 14:00-21:00
+    bestTime: Around 17:00 on a weekday, when the bartender has time to talk you through the bottles.
+    whyAlone: There are no seats, and the glass is filled so high that you must bow to the counter for the first sip while the whole room offers advice.
+    safetyNote: The liqueurs hide their strength, and the alley leads into the red-light district, where pickpockets work.
+
+  - id: amsterdam-mezrab
+    name: Mezrab
+    categoryId: music
+    interestIds: [theatre, comedy, live-music]
+    lat: 52.3770
+    lon: 4.9263
+    address: Veemkade 576
+    soloScore: 62
+    socialScore: 80
+    costLevel: 1
+    costNote: Story nights run on donations or a low ticket price, and the Persian soup is cheap.
+    durationMin: 165
+    hours: Wed-Sat 19:00-24:00
+    bestTime: Friday's English storytelling night, arriving as the doors open.
+    whyAlone: People sit knee to knee on rugs and stools to hear true stories and folk tales, and in the interval strangers start telling each other their own.
+    safetyNote: The quay outside has an open edge; tram 26 stops on the landward side of the warehouses.
+
+  - id: amsterdam-brouwerij-t-ij
+    name: Brouwerij 't IJ
+    categoryId: bars
+    interestIds: [beer, shared-tables]
+    lat: 52.3667
+    lon: 4.9264
+    address: Funenkade 7
+    soloScore: 57
+    socialScore: 74
+    costLevel: 2
+    costNote: You pay at the bar for each glass, and cheese and ox sausage come in small cheap portions.
+    durationMin: 80
+    hours: Mon-Thu 14:00-22:00; Fri-Sun 12:00-22:00
+    bestTime: A sunny weekday at 16:00, before the terrace is standing room only.
+    whyAlone: The taproom is an old municipal bathhouse beside a windmill, and its long tables leave no choice but to sit in with other people.
+    safetyNote: Zatte and Columbus are 8% or more, and cycling drunk is an offence, so take the tram back.
+
+  - id: amsterdam-eye-filmmuseum
+    name: Eye Filmmuseum
+    categoryId: music
+    interestIds: [cinema, architecture, boats]
+    lat: 52.3843
+    lon: 4.9008
+    address: IJpromenade 1
+    soloScore: 92
+    socialScore: 18
+    costLevel: 2
+    costNote: The ferry over is free, while films and exhibitions are ticketed separately.
+    durationMin: 150
+    hours: Sun-Thu 10:00-22:00; Fri,Sat 10:00-23:00
+    bestTime: Cross at dusk and watch the barges from the stepped foyer before an evening film.
+    whyAlone: Four screens show restorations from the national archive, and the terraced bar faces the river like an auditorium, so one chair is all you need.
+    safetyNote: The Buiksloterweg ferry runs all night; stand clear of the mopeds when its ramp drops.
+
+  - id: amsterdam-huis-marseille
+    name: Huis Marseille
+    categoryId: art
+    interestIds: [galleries, photography, house-museums]
+    lat: 52.3676
+    lon: 4.8849
+    address: Keizersgracht 401
+    soloScore: 94
+    socialScore: 12
+    costLevel: 2
+    costNote: It costs about half as much as the Museumplein giants and needs no advance slot.
+    durationMin: 75
+    hours: Daily 10:00-18:00
+    bestTime: A weekday morning, finishing in the garden house at the back.
+    whyAlone: Photographs hang through two 17th-century canal houses in rooms so small and little visited that you usually have each one to yourself.
+    safetyNote: The two houses join by steep stairs and odd half-steps, so watch your feet between pictures.
+
+  - id: amsterdam-oba-oosterdok
+    name: OBA Oosterdok library
+    localName: OBA Oosterdok
+    categoryId: coffee
+    interestIds: [libraries, viewpoints]
+    lat: 52.3760
+    lon: 4.9083
+    address: Oosterdokskade 143
+    soloScore: 95
+    socialScore: 14
+    costLevel: 1
+    costNote: Seats, foreign newspapers and the view are open to non-members at no charge.
+    durationMin: 75
+    hours: Mon-Fri 08:00-22:00; Sat,Sun 10:00-20:00
+    bestTime: Sunset, from a south-facing window on one of the top floors.
+    whyAlone: On a wet evening you can sit for hours above the spires of the old city without buying anything, five minutes from Centraal.
+    safetyNote: Bags left to save a desk do get stolen here, so take yours to the shelves.
+
+  - id: amsterdam-zuiderbad
+    name: Zuiderbad
+    categoryId: baths
+    interestIds: [bathhouses, swimming]
+    lat: 52.3586
+    lon: 4.8862
+    address: Hobbemastraat 26
+    soloScore: 89
+    socialScore: 19
+    costLevel: 1
+    costNote: It is a council pool, with a single swim paid for by card.
+    durationMin: 60
+    hours: Mon-Fri 07:00-09:00
+    bestTime: The early lane session shown here; later ones vary by day, so consult the council timetable.
+    whyAlone: A former cycling school beside the Rijksmuseum has been a tiled pool since 1912, with one-person cubicles along the water's edge.
+    safetyNote: Lanes are sorted by speed, and one Sunday session is for nude swimming.
+    activityId: swimming
+    difficulty: 1
