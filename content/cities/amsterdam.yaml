@@ -61,8 +61,8 @@ places:
     name: Mezrab
     categoryId: music
     interestIds: [theatre, comedy, live-music]
-    lat: 52.3770
-    lon: 4.9263
+    lat: 52.3761
+    lon: 4.9275
     address: Veemkade 576
     soloScore: 62
     socialScore: 80
@@ -86,7 +86,7 @@ places:
     costLevel: 2
     costNote: You pay at the bar for each glass, and cheese and ox sausage come in small cheap portions.
     durationMin: 80
-    hours: Mon-Thu 14:00-22:00; Fri-Sun 12:00-22:00
+    hours: Mon-Fri 14:00-22:00; Sat,Sun 12:00-22:00
     bestTime: A sunny weekday at 16:00, before the terrace is standing room only.
     whyAlone: The taproom is an old municipal bathhouse beside a windmill, and its long tables leave no choice but to sit in with other people.
     safetyNote: Zatte and Columbus are 8% or more, and cycling drunk is an offence, so take the tram back.
@@ -161,3 +161,30 @@ places:
     safetyNote: Lanes are sorted by speed, and one Sunday session is for nude swimming.
     activityId: swimming
     difficulty: 1
+
+meetups:
+  - id: amsterdam-friday-night-skate
+    title: Friday Night Skate
+    type: other
+    venue: Vondelpark, at the round bench beside the Vondelparkpaviljoen
+    lat: 52.3611
+    lon: 4.8757
+    rrule: FREQ=WEEKLY;BYDAY=FR
+    startDate: 2026-01-09
+    startLocal: 20:15
+    durationMin: 135
+    expectations: A free, marshalled skate of about 20 km that leaves at 20:30 sharp. Bring your own skates and be able to brake; it is called off when the streets are wet.
+    active: true
+
+  - id: amsterdam-joes-garage-dinner
+    title: People's kitchen at Joe's Garage
+    type: dinner
+    venue: Joe's Garage, Pretoriusstraat 43
+    lat: 52.3556
+    lon: 4.9250
+    rrule: FREQ=WEEKLY;BYDAY=MO
+    startDate: 2026-01-05
+    startLocal: 19:00
+    durationMin: 120
+    expectations: Volunteers at a left-wing social centre serve a vegan meal for a cash donation to activist causes. There is no booking, but check its website that someone is cooking.
+    active: true

@@ -38,7 +38,7 @@ places:
     costLevel: 2
     costNote: One bowl of tonkotsu is a full dinner, and modest by the standards of Mitte.
     durationMin: 40
-    hours: Mon-Sat 18:00-22:00
+    hours: Tue-Sat 18:00-23:00; Sun 18:00-22:00
     bestTime: As the evening service starts, before the pavement queue forms.
     whyAlone: The stools face the stockpots in a room hardly wider than its counter, and a lone seat comes free long before two together do.
     safetyNote: Gipsstraße is a hushed side street at night; the U8 at Weinmeisterstraße is five minutes east.
@@ -47,7 +47,7 @@ places:
     name: Nobelhart & Schmutzig
     categoryId: food
     interestIds: [counter-dining, wine]
-    lat: 52.5050
+    lat: 52.5054
     lon: 13.3905
     address: Friedrichstraße 218
     soloScore: 83
@@ -55,7 +55,7 @@ places:
     costLevel: 4
     costNote: There is one set menu, booked ahead, and the wines can easily double the bill.
     durationMin: 165
-    hours: Tue-Sat 18:00-23:30
+    hours: Tue-Sat 18:30-23:30
     bestTime: Midweek, when a single place at the counter is easiest to reserve.
     whyAlone: Nearly everyone sits side by side round the kitchen, where the cooks hand over each plate and tell you which farm near Berlin grew it.
     safetyNote: The door is locked and you ring; this end of Friedrichstraße is bare late on, so leave by Kochstraße station.
@@ -124,7 +124,7 @@ places:
     costLevel: 2
     costNote: A single pot is far cheaper than the full samovar ceremony with sweets and vodka.
     durationMin: 75
-    hours: Mon-Fri 16:00-22:00; Sat,Sun 12:00-22:00
+    hours: Mon 16:00-21:00; Tue-Fri 16:00-22:00; Sat 12:00-22:00; Sun 12:00-21:00
     bestTime: A dark weekday afternoon, before the evening bookings claim the cushions.
     whyAlone: Shoes come off and you lounge on floor cushions among carved pillars made for a 1970s Leipzig trade fair. A book and one pot last a good hour.
     safetyNote: It hides at the back of a courtyard; the police on the street guard the synagogue next door.
@@ -146,22 +146,22 @@ places:
     whyAlone: Fourteen or so guests sit round the black table on which the drinks are made. Phones are unwelcome, and one person gets in when four cannot.
     safetyNote: The drinks are nearly all spirit and the room is very dark, so eat first and count your rounds.
 
-  - id: berlin-dr-pong
-    name: Dr. Pong
+  - id: berlin-eschenbraeu
+    name: Eschenbräu
     categoryId: bars
-    interestIds: [local-bars, games, drop-in-sport]
-    lat: 52.5413
-    lon: 13.4106
-    address: Eberswalder Straße 21
-    soloScore: 51
-    socialScore: 88
+    interestIds: [beer, shared-tables, local-spirits]
+    lat: 52.5440
+    lon: 13.3590
+    address: Triftstraße 67
+    soloScore: 54
+    socialScore: 73
     costLevel: 1
-    costNote: Bats are lent against a cash deposit and the beer comes in cheap bottles.
-    durationMin: 120
-    hours: Mon-Sat 20:00-02:00; Sun 19:00-02:00
-    bestTime: From about 22:00, when there are enough players to ring the table.
-    whyAlone: The whole bar circles one ping-pong table, each hitting a single shot until two are left. Being knocked out gives you someone to laugh with at once.
-    safetyNote: Jackets end up heaped along the walls while people play; keep your phone and wallet on you.
+    costNote: The unfiltered house beer is priced for students, and you may bring your own food.
+    durationMin: 100
+    hours: Daily 17:00-24:00
+    bestTime: Around 19:00, in the cellar in winter or under the courtyard oak in summer.
+    whyAlone: A brewery under a student block in Wedding, where old neighbours and new arrivals budge up along the same benches and unpack their suppers.
+    safetyNote: The entrance is across a dim back courtyard, so find it before dark on a first visit.
 
   - id: berlin-weinerei-forum
     name: Weinerei Forum
@@ -439,11 +439,11 @@ places:
     address: Volkspark Humboldthain, Hochstraße side
     soloScore: 32
     socialScore: 66
-    costLevel: 1
-    costNote: There is no ticket desk; arrange climbing permission beforehand with the Berlin Alpine Club (DAV).
+    costLevel: 2
+    costNote: The wall belongs to the Berlin Alpine Club (DAV), so ask about membership and a permit before you go.
     durationMin: 180
     hours: Daily 09:00-16:00
-    bestTime: A dry weekend from spring to autumn, when locals are on the wall and stay until dusk.
+    bestTime: Regulars gather on Thursdays from 17:00 in the light months; the hours shown are winter daylight.
     whyAlone: Berlin's hardest outdoor routes follow shell scars up a wartime bunker. You need a belayer, and the small band of regulars is where to ask for one.
     safetyNote: The wall is unsupervised lead climbing; wear a helmet, vet any new belayer and leave the park before dark.
     activityId: climbing
@@ -532,7 +532,7 @@ places:
     costLevel: 1
     costNote: House-clearance stalls will haggle, and most want coins and small notes.
     durationMin: 150
-    hours: Sun 10:00-18:00
+    hours: Sun 10:00-17:00
     bestTime: Late morning for the stalls, then the amphitheatre karaoke on fine summer afternoons.
     whyAlone: Dig through crates of East German crockery and records for as long as you like, then drift between the buskers on the former death strip.
     safetyNote: The narrow rows are a known spot for pickpockets, and the grass bank hides broken glass.
@@ -559,14 +559,42 @@ places:
     name: Spielwiese
     categoryId: coffee
     interestIds: [cafes, games]
-    lat: 52.5100
-    lon: 13.4546
+    lat: 52.5105
+    lon: 13.4541
     address: Kopernikusstraße 24
     soloScore: 37
     socialScore: 73
     costLevel: 1
     costNote: A small playing fee opens the whole wall of games.
     durationMin: 150
+    hours: Mon 17:00-23:00; Fri 18:00-24:00; Sat 15:00-24:00
     bestTime: Monday evening, when game designers bring prototypes and need extra players.
     whyAlone: This one-room Friedrichshain games library is where Berlin's designers try out unpublished ideas, and a spare player is just what they lack.
     safetyNote: The bar strip on Simon-Dach-Straße gets rowdy late; the M10 tram stops at the Warschauer Straße corner.
+
+meetups:
+  - id: berlin-hasenheide-parkrun
+    title: Hasenheide parkrun
+    type: run
+    venue: Hasenschänke kiosk, in the middle of Volkspark Hasenheide
+    lat: 52.4838
+    lon: 13.4165
+    rrule: FREQ=WEEKLY;BYDAY=SA
+    startDate: 2026-01-03
+    startLocal: 09:00
+    durationMin: 60
+    expectations: A free 5 km run or walk with one sharp rubble hill and plenty of English spoken. Register online once if you want a time, and stay for coffee.
+    active: true
+
+  - id: berlin-critical-mass
+    title: Critical Mass Berlin
+    type: other
+    venue: Mariannenplatz, Kreuzberg, by the fountain
+    lat: 52.5030
+    lon: 13.4250
+    rrule: FREQ=MONTHLY;BYDAY=-1FR
+    startDate: 2026-01-30
+    startLocal: 20:00
+    durationMin: 150
+    expectations: Hundreds of cyclists, thousands in summer, set off to a din of bells with no leader or set route. A hire bike with lights will do; you may finish far from the start.
+    active: true

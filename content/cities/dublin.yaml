@@ -19,7 +19,7 @@ places:
     costLevel: 2
     costNote: A main comes with salads heaped beside it, so one plate is dinner.
     durationMin: 45
-    hours: Mon-Sat 09:00-21:00; Sun 10:30-20:00
+    hours: Mon-Sat 09:00-21:00; Sun 12:00-20:00
     bestTime: After 18:00, when the shoppers have gone and the Georgian rooms upstairs are calm.
     whyAlone: Dubliners have carried a tray and a newspaper to the small tables of this vegetarian canteen since 1986, and nobody asks how many you are.
     safetyNote: Dishes are labelled for allergens, but nuts and seeds are all over the counter, so say if it matters.
@@ -165,3 +165,17 @@ places:
     bestTime: The show around 18:00, with supper in the café bar first.
     whyAlone: A former Quaker meeting house round a glass-roofed yard, it is the one spot in Temple Bar where an evening alone with a glass of wine is the norm.
     safetyNote: Turn towards Dame Street when you leave, away from the late-night crowds on the cobbles.
+
+meetups:
+  - id: dublin-ciorcal-comhra
+    title: Irish conversation circle
+    type: language
+    venue: National Library of Ireland, Kildare Street, on the seats under the portico
+    lat: 53.3411
+    lon: -6.2545
+    rrule: FREQ=WEEKLY;BYDAY=FR
+    startDate: 2026-01-09
+    startLocal: 10:30
+    durationMin: 30
+    expectations: A handful of library staff chat in Irish and welcome anyone, even just to listen. It is small and outdoors, so bring a coat and ask at the desk if you see nobody.
+    active: true

@@ -53,7 +53,7 @@ places:
     costLevel: 2
     costNote: The upstairs singing costs only your pint; concerts in the basement lounge are ticketed.
     durationMin: 120
-    hours: Daily 12:30-02:00
+    hours: Daily 15:00-02:00
     bestTime: After 22:00, when singers drift in from other pubs.
     whyAlone: The bar is the size of a living room and the songs go round it, so a newcomer is soon asked where they are from and whether they have one to sing.
     safetyNote: Leave by South Bridge, as the Cowgate below fills with drunk clubbers after midnight.
@@ -159,6 +159,20 @@ places:
     costNote: The grounds ask only for a donation, with glasshouses and light shows ticketed apart.
     durationMin: 100
     hours: Daily 10:00-16:00
-    bestTime: May for the rhododendrons; closing moves to 18:00 from March to September.
+    bestTime: May for the rhododendrons; the gates close later from February to October and earlier in December.
     whyAlone: No dogs, bikes or ball games disturb the Chinese Hillside, and the benches by Inverleith House face the whole Old Town skyline.
     safetyNote: The gates shut at short notice in high winds, and the riverside path to Stockbridge is unlit.
+
+meetups:
+  - id: edinburgh-chess-club-night
+    title: Edinburgh Chess Club night
+    type: games
+    venue: Edinburgh Chess Club, 1 Alva Street
+    lat: 55.9506
+    lon: -3.2100
+    rrule: FREQ=WEEKLY;BYDAY=TU
+    startDate: 2026-01-06
+    startLocal: 19:30
+    durationMin: 180
+    expectations: Casual games in the rooms of a club founded in 1822, on the evening it suggests for visitors. Ring the bell and say you are passing through; summer is quieter.
+    active: true

@@ -26,10 +26,11 @@ places:
 
   - id: hamburg-groeninger
     name: Gröninger Privatbrauerei
+    localName: Gröninger Brauhaus
     categoryId: food
     interestIds: [shared-tables, beer, local-classics]
-    lat: 53.5470
-    lon: 9.9963
+    lat: 53.5463
+    lon: 9.9961
     address: Willy-Brandt-Straße 47
     soloScore: 48
     socialScore: 72
@@ -79,8 +80,8 @@ places:
     name: Metropolis Kino
     categoryId: music
     interestIds: [cinema]
-    lat: 53.5567
-    lon: 9.9899
+    lat: 53.5564
+    lon: 9.9888
     address: Kleine Theaterstraße 10
     soloScore: 94
     socialScore: 16
@@ -131,8 +132,8 @@ places:
     name: Holthusenbad
     categoryId: baths
     interestIds: [bathhouses, swimming]
-    lat: 53.5893
-    lon: 9.9917
+    lat: 53.5896
+    lon: 9.9904
     address: Goernestraße 21
     soloScore: 85
     socialScore: 24

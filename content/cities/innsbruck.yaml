@@ -9,12 +9,12 @@ tier: wanderer
 places:
   - id: innsbruck-nordkette-skiing
     name: Nordkette ski area
-    localName: Seegrube
+    localName: Seegrubenbahn
     categoryId: sport
     interestIds: [outdoors, skiing, viewpoints]
-    lat: 47.3063
-    lon: 11.3795
-    address: Seegrube, by cable car from Hungerburg
+    lat: 47.2861
+    lon: 11.3991
+    address: Hungerburg cable car station, Höhenstraße 145
     soloScore: 68
     socialScore: 55
     costLevel: 4
@@ -32,8 +32,8 @@ places:
     localName: Muttereralmbahn
     categoryId: sport
     interestIds: [outdoors, skiing]
-    lat: 47.2237
-    lon: 11.3670
+    lat: 47.2225
+    lon: 11.3663
     address: Nockhofweg 40, Mutters
     soloScore: 72
     socialScore: 41
@@ -59,7 +59,7 @@ places:
     costLevel: 2
     costNote: Gröstl or dumpling soup fills you up for less than most old-town menus.
     durationMin: 80
-    hours: Daily 10:00-24:00
+    hours: Daily 10:00-23:00
     bestTime: From 18:00, as people come off the mountain hungry.
     whyAlone: The halls beside the Hofkirche are furnished with big tables that strangers share, and asking where your neighbours skied or walked today is enough.
     safetyNote: The old town's cobbles ice over at night, and poles leaning on walls warn of snow sliding off roofs.
@@ -69,14 +69,14 @@ places:
     categoryId: bars
     interestIds: [beer, local-bars]
     lat: 47.2675
-    lon: 11.3967
+    lon: 11.3959
     address: Museumstraße 5
     soloScore: 60
     socialScore: 76
     costLevel: 2
     costNote: Small pours let you work along the taps without paying for a full glass of each.
     durationMin: 90
-    hours: Mon-Sat 18:00-01:00
+    hours: Mon-Thu 18:00-01:00; Fri,Sat 18:00-02:00
     bestTime: Thursday at about 21:00, with a place at the bar.
     whyAlone: Season workers and exchange students use this craft-beer cellar as their common room, so English is spoken and most people are new in town too.
     safetyNote: The bars under the railway arches, where many go on to, see fights in the small hours.
@@ -128,7 +128,7 @@ places:
     costLevel: 2
     costNote: The weekday set lunch is better value than coffee and cake ordered apart.
     durationMin: 60
-    hours: Daily 07:00-21:00
+    hours: Mon-Sat 07:00-20:00
     bestTime: Late afternoon, once the chandeliers are on.
     whyAlone: Innsbruck's one grand coffee house in the Viennese manner keeps newspapers on wooden frames, and half its marble tables hold a single reader.
     safetyNote: It is a short walk from the main station, whose forecourt attracts drinkers late in the evening.

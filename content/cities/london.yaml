@@ -54,8 +54,7 @@ places:
     costLevel: 2
     costNote: Tickets cover the live band and caller and usually sell out online beforehand.
     durationMin: 180
-    hours: Fri 19:30-23:00
-    bestTime: Ceilidh Club takes the main hall on many Fridays but not all, so check the date.
+    bestTime: Ceilidh Club takes the main hall on many Friday evenings but not all, so check the date.
     whyAlone: At the home of English folk dance a caller walks everyone through each figure, and the dances themselves pass you from partner to partner.
     safetyNote: Wear flat shoes for the spinning, and return to Camden Town by Parkway instead of the canal.
     activityId: dancing
@@ -167,3 +166,17 @@ places:
     bestTime: A misty weekday morning; it stays open an hour longer from March to October.
     whyAlone: Beyond Marx's tomb the visitors thin out, and the ivy-choked Egyptian Avenue on the west side has more effect when nobody is chatting.
     safetyNote: Stay on the paths, because old vaults and leaning monuments are hidden in the undergrowth.
+
+meetups:
+  - id: london-bushy-parkrun
+    title: Bushy parkrun
+    type: run
+    venue: Bushy Park, beside the Diana Fountain car park
+    lat: 51.4107
+    lon: -0.3345
+    rrule: FREQ=WEEKLY;BYDAY=SA
+    startDate: 2026-01-03
+    startLocal: 09:00
+    durationMin: 60
+    expectations: The original parkrun takes well over a thousand people on a flat, free 5 km lap among the deer. Come 15 minutes early for the first-timers' briefing.
+    active: true

@@ -19,7 +19,7 @@ places:
     costLevel: 1
     costNote: Every little sandwich costs the same, and four or five make a lunch.
     durationMin: 20
-    hours: Mon-Fri 08:30-19:30; Sat 09:00-18:00; Sun 10:00-17:00
+    hours: Mon-Fri 08:30-19:30; Sat 09:00-17:00; Sun 10:00-17:00
     bestTime: About 11:00, with the trays full and the office queue yet to come.
     whyAlone: You point at finger-sized slices of rye, take a Pfiff of beer no bigger than a few mouthfuls, and stand to eat as Viennese have for over a century.
     safetyNote: Most spreads contain egg or fish even when they look plain, so ask for the allergen list.
@@ -87,8 +87,8 @@ places:
     costLevel: 2
     costNote: The games shelf comes with ordinary pub prices for beer and burgers.
     durationMin: 150
-    hours: Daily 18:00-24:00
-    bestTime: Early in the evening, while tables are still choosing a game and can add a player.
+    hours: Daily 18:00-02:00
+    bestTime: About 19:30, while tables are still choosing a game and can add a player.
     whyAlone: Hundreds of board games line this Josefstadt student pub, and many play better with one more, so asking to join is a reasonable request.
     safetyNote: The district is residential and still by midnight; the U-Bahn runs all night only at weekends.
 
@@ -105,8 +105,7 @@ places:
     costLevel: 4
     costNote: A private lesson is charged by the session, whether one person takes it or two.
     durationMin: 50
-    hours: Mon-Sat 15:00-20:00
-    bestTime: Book in January or February, then try the steps at a real ball that week.
+    bestTime: Lessons are by appointment; take one in January or February and try the steps at a ball that week.
     whyAlone: Vienna's debutantes have learnt to waltz here since 1919, and in a private lesson the teacher is your partner and your guide to ball manners.
     safetyNote: The Viennese waltz makes beginners giddy, so ask for a pause and wear closed, smooth-soled shoes.
     activityId: dancing
@@ -164,3 +163,17 @@ places:
     safetyNote: Reumannplatz has had trouble after dark; the U1 entrance is only steps from the door.
     activityId: swimming
     difficulty: 1
+
+meetups:
+  - id: vienna-sprachencafe
+    title: Sprachencafé at Station Wien
+    type: language
+    venue: Station Wien, Einsiedlerplatz 5
+    lat: 48.1856
+    lon: 16.3503
+    rrule: FREQ=WEEKLY;BYDAY=WE;BYMONTH=1,2,3,4,5,6,10,11,12
+    startDate: 2026-01-14
+    startLocal: 17:00
+    durationMin: 180
+    expectations: Each table speaks one language, led by a volunteer, and you join whichever you like for free. Look at Station Wien's website for the week's tables and holiday breaks.
+    active: true

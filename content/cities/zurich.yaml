@@ -43,18 +43,19 @@ places:
 
   - id: zurich-oepfelchammer
     name: Oepfelchammer
+    localName: Öpfelchammer
     categoryId: bars
     interestIds: [shared-tables, wine, local-bars]
-    lat: 47.3727
-    lon: 8.5447
+    lat: 47.3723
+    lon: 8.5446
     address: Rindermarkt 12
     soloScore: 47
     socialScore: 80
     costLevel: 3
     costNote: A small carafe of Zürich wine in the Oeli room costs much less than dining across the landing.
     durationMin: 90
-    hours: Tue-Sat 18:00-23:00
-    bestTime: Thursday or Friday after 20:00, when someone is likely to attempt the beam.
+    hours: Tue-Fri 18:00-21:30; Sat 18:00-20:00
+    bestTime: Thursday or Friday at about 19:30, when someone is likely to attempt the beam.
     whyAlone: Everyone shares the carved tables of the little wine room, and all of them cheer when a guest climbs through the rafters to drink a glass upside down.
     safetyNote: The beam climb is over a hard floor with no mat, so think twice after a few glasses.
 
