@@ -150,8 +150,8 @@ places:
     name: Eschenbräu
     categoryId: bars
     interestIds: [beer, shared-tables, local-spirits]
-    lat: 52.5440
-    lon: 13.3590
+    lat: 52.5435
+    lon: 13.3597
     address: Triftstraße 67
     soloScore: 54
     socialScore: 73
