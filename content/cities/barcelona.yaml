@@ -1,7 +1,158 @@
 name: Barcelona
 countryCode: ES
 region: europe
-lat: 41.389
-lon: 2.159
+lat: 41.3870
+lon: 2.1701
 timezone: Europe/Madrid
 tier: wanderer
+
+places:
+  - id: barcelona-cal-pep
+    name: Cal Pep
+    categoryId: food
+    interestIds: [counter-dining, seafood]
+    lat: 41.3839
+    lon: 2.1834
+    address: Plaça de les Olles 8
+    soloScore: 88
+    socialScore: 56
+    costLevel: 4
+    costNote: Letting the cooks choose runs up a bill, so say how many plates you want.
+    durationMin: 70
+    hours: Mon 19:30-23:30; Tue-Sat 13:00-15:45, 19:30-23:30
+    bestTime: Fifteen minutes before the shutter rises, for the first sitting.
+    whyAlone: Twenty stools face the pans, and you are asked what you like instead of handed a menu; clams and tortilla follow at your own pace.
+    safetyNote: Watches and phones get snatched in the Born's lanes at night; keep both covered.
+  - id: barcelona-can-paixano
+    name: Can Paixano
+    localName: Can Paixano (La Xampanyeria)
+    categoryId: bars
+    interestIds: [local-bars, wine, street-food]
+    lat: 41.3818
+    lon: 2.1835
+    address: Carrer de la Reina Cristina 7
+    soloScore: 57
+    socialScore: 81
+    costLevel: 1
+    costNote: Pink fizz is very cheap, but must be ordered with food.
+    durationMin: 50
+    hours: Tue-Sat 12:00-22:30
+    bestTime: Around 18:00, full enough to be fun and still possible to enter.
+    whyAlone: There is not one chair, and sandwiches and coupes of cava are passed back over heads, so you depend on strangers from the first order.
+    safetyNote: You will be pressed against others throughout; bring nothing that needs a back pocket.
+  - id: barcelona-ovella-negra
+    name: L'Ovella Negra
+    categoryId: bars
+    interestIds: [beer, games, shared-tables]
+    lat: 41.3843
+    lon: 2.1691
+    address: Carrer de les Sitges 5
+    soloScore: 47
+    socialScore: 78
+    costLevel: 1
+    costNote: Beer comes by the glass as well as by the student-priced jug.
+    durationMin: 100
+    hours: Daily 17:00-02:30
+    bestTime: About 21:00 midweek, when the benches fill but you can still be heard.
+    whyAlone: This stone tavern seats everyone at heavy shared tables, and the table football is forever one player short.
+    safetyNote: Leave towards Plaça de Catalunya, and step away from anyone who tries to hug or dance with you.
+  - id: barcelona-filmoteca
+    name: Filmoteca de Catalunya
+    categoryId: music
+    interestIds: [cinema]
+    lat: 41.3786
+    lon: 2.1712
+    address: Plaça de Salvador Seguí 1
+    soloScore: 93
+    socialScore: 17
+    costLevel: 1
+    costNote: Public funding keeps a seat cheaper than a drink on the Rambla.
+    durationMin: 120
+    hours: Tue-Sun 16:00-22:30
+    bestTime: The early evening showing; subtitles are in Catalan or Spanish, so pick a language you know.
+    whyAlone: Two basement screens show classics in the original to an audience that comes singly, brings no popcorn and stays for the credits.
+    safetyNote: Carrer d'en Robador alongside has street dealing; use Carrer de Sant Pau to reach Liceu metro.
+  - id: barcelona-miro
+    name: Fundació Joan Miró
+    categoryId: art
+    interestIds: [galleries, contemporary-art, architecture]
+    lat: 41.3686
+    lon: 2.1599
+    address: Parc de Montjuïc
+    soloScore: 89
+    socialScore: 14
+    costLevel: 2
+    costNote: It is part of the Articket pass, worth having for three museums or more.
+    durationMin: 120
+    hours: Tue-Sun 10:00-19:00
+    bestTime: After 15:00, once school parties have left.
+    whyAlone: Sert's white rooms include an alcove for three canvases, each crossed by one line, that Miró painted for the cell of a recluse.
+    safetyNote: Montjuïc's garden paths are lonely after dusk, so ride the funicular or bus down.
+  - id: barcelona-pedralbes
+    name: Pedralbes Monastery
+    localName: Monestir de Pedralbes
+    categoryId: history
+    interestIds: [architecture, sacred-sites, quiet-places]
+    lat: 41.3956
+    lon: 2.1122
+    address: Baixada del Monestir 9
+    soloScore: 94
+    socialScore: 7
+    costLevel: 1
+    costNote: Entry is a fraction of what any Gaudí house asks.
+    durationMin: 90
+    hours: Tue-Fri 10:00-14:00; Sat,Sun 10:00-17:00
+    bestTime: A weekday at 10:00; afternoons are added from April to September.
+    whyAlone: The three-storey cloister is lined with day cells where each nun withdrew by herself, and it is still quiet enough to hear the fountain.
+    safetyNote: The approach is laid with rough stones that can turn an ankle.
+  - id: barcelona-aigues
+    name: Carretera de les Aigües
+    categoryId: sport
+    interestIds: [hiking, viewpoints, cycling]
+    lat: 41.4113
+    lon: 2.1085
+    address: Carretera de les Aigües stop, Vallvidrera funicular
+    soloScore: 86
+    socialScore: 19
+    costLevel: 1
+    costNote: One city transport ticket covers both the train and the funicular.
+    durationMin: 120
+    hours: Daily 08:00-18:00
+    bestTime: A bright winter morning; press the button, as the funicular stops on request.
+    whyAlone: A level dirt track follows the Collserola hillside with the whole city below, used mainly by people running or walking on their own.
+    safetyNote: Bikes come quickly round the bends, and wild boar should be given room and no food.
+    activityId: hiking
+    difficulty: 1
+  - id: barcelona-cook-and-taste
+    name: Cook & Taste
+    categoryId: markets
+    interestIds: [workshops, cooking]
+    lat: 41.3832
+    lon: 2.1771
+    address: Carrer del Paradís 3
+    soloScore: 59
+    socialScore: 89
+    costLevel: 3
+    costNote: Lunch and wine are in the price, and the Boqueria visit is an add-on.
+    durationMin: 240
+    bestTime: The morning class with the market walk, reserved in advance.
+    whyAlone: Each course is handed to two or three volunteers, and it ends with a proper paella, which restaurants seldom cook for one.
+    safetyNote: The stock is often shellfish, so declare an allergy before the day.
+    activityId: cooking
+    difficulty: 1
+  - id: barcelona-central-raval
+    name: La Central del Raval
+    categoryId: coffee
+    interestIds: [bookshops, cafes]
+    lat: 41.3835
+    lon: 2.1690
+    address: Carrer d'Elisabets 6
+    soloScore: 90
+    socialScore: 22
+    costLevel: 2
+    costNote: Imported books carry a mark-up; the garden café is mid-priced.
+    durationMin: 60
+    hours: Mon-Sat 10:00-21:00
+    bestTime: Late morning, when the courtyard has sun and spare tables.
+    whyAlone: The shelves fill a former chapel, with a good run in English, and behind it is a walled garden for starting what you bought.
+    safetyNote: In the garden, never leave a phone on the table where a leaflet could be laid over it.
