@@ -36,7 +36,7 @@ places:
     costLevel: 1
     costNote: Pink fizz is very cheap, but must be ordered with food.
     durationMin: 50
-    hours: Tue-Sat 12:00-22:30
+    hours: Tue-Sat 12:00-22:00
     bestTime: Around 18:00, full enough to be fun and still possible to enter.
     whyAlone: There is not one chair, and sandwiches and coupes of cava are passed back over heads, so you depend on strangers from the first order.
     safetyNote: You will be pressed against others throughout; bring nothing that needs a back pocket.
@@ -156,3 +156,17 @@ places:
     bestTime: Late morning, when the courtyard has sun and spare tables.
     whyAlone: The shelves fill a former chapel, with a good run in English, and behind it is a walled garden for starting what you bought.
     safetyNote: In the garden, never leave a phone on the table where a leaflet could be laid over it.
+
+meetups:
+  - id: barcelona-sardanes
+    title: Sunday sardanes at the cathedral
+    type: other
+    venue: Pla de la Seu, below the cathedral steps
+    lat: 41.3845
+    lon: 2.1757
+    rrule: FREQ=WEEKLY;BYDAY=SU;BYMONTH=3,4,5,6,7,9,10
+    startDate: 2026-03-01
+    startLocal: 11:15
+    durationMin: 105
+    expectations: A cobla band plays while circles of mostly older dancers form round their bags. Anyone may join a relaxed circle, though never between a couple; rain or a city event can cancel it.
+    active: true

@@ -20,7 +20,7 @@ places:
     costLevel: 1
     costNote: The wine council runs it, so good glasses go for far less than in a restaurant.
     durationMin: 60
-    hours: Mon-Sat 11:00-22:00
+    hours: Mon-Sat 11:30-22:00
     bestTime: Mid-afternoon, before the line forms on the steps.
     whyAlone: Everything is sold by the glass and comes with a card on the wine, so one person can compare both banks without buying a bottle.
     safetyNote: Trams cross just outside with no kerb to warn you, which matters after three glasses.
@@ -52,16 +52,16 @@ places:
     costLevel: 2
     costNote: Six oysters with bread and a glass of white is the good-value order.
     durationMin: 45
-    hours: Tue-Fri 07:00-13:30; Sat,Sun 07:00-14:30
+    hours: Tue-Fri 07:00-13:30; Sat 07:00-14:30; Sun 09:00-14:30
     bestTime: Saturday by 10:00, before the wait for a seat.
     whyAlone: Oysters for breakfast are normal at this corner of the Capucins market, and there is often room for one at the counter among the traders.
     safetyNote: Cours de la Marne, towards the station, has persistent hustlers; come by Saint-Michel.
   - id: bordeaux-connemara
-    name: The Connemara
+    name: The Connemara Irish Pub
     categoryId: bars
     interestIds: [beer, live-sport, games]
-    lat: 44.8376
-    lon: -0.5826
+    lat: 44.8383
+    lon: -0.5815
     address: 18 cours d'Albret
     soloScore: 58
     socialScore: 75

@@ -12,7 +12,7 @@ places:
     categoryId: bars
     interestIds: [local-bars, local-spirits]
     lat: 32.6478
-    lon: -16.9072
+    lon: -16.9062
     address: Rua da Alfândega
     soloScore: 55
     socialScore: 76
@@ -35,7 +35,7 @@ places:
     costLevel: 2
     costNote: Old-town prices, a little above a village bar, with peanuts thrown in.
     durationMin: 90
-    hours: Daily 17:00-02:00
+    hours: Sun-Thu 15:00-24:00; Fri,Sat 15:00-01:00
     bestTime: Late on Friday, when the street outside becomes the party.
     whyAlone: It is fitted out as an old Madeiran grocery, with so few seats that most people drink on their feet in one mixed crowd.
     safetyNote: Walk back along the lit seafront once the restaurants on Rua de Santa Maria have shut.

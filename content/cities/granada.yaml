@@ -36,7 +36,7 @@ places:
     costLevel: 1
     costNote: Stay at the bar, where the tapa is included with your vermouth.
     durationMin: 60
-    hours: Daily 11:30-16:30, 19:00-00:30
+    hours: Daily 11:30-16:30, 19:30-00:30
     bestTime: From 20:00, when the counter is two deep.
     whyAlone: Getting served under the hams and barrels takes the help of whoever is in front, and they will usually tell you to order a calicasas.
     safetyNote: That house mixture is much stronger than it tastes, and Calle Elvira gets rowdy late.
@@ -143,15 +143,15 @@ places:
     name: Lemon Rock
     categoryId: music
     interestIds: [live-music, beer]
-    lat: 37.1775
-    lon: -3.6043
+    lat: 37.1771
+    lon: -3.6040
     address: Calle Montalbán 6
     soloScore: 56
     socialScore: 72
     costLevel: 2
     costNote: Many gigs have no cover, and drinks cost a little over the student norm.
     durationMin: 120
-    hours: Daily 12:00-01:00
+    hours: Tue-Sun 13:00-01:00
     bestTime: An evening with a jam session on the bill.
     whyAlone: A hostel occupies the floors above this old courtyard house, so the crowd in front of the band always includes others who arrived that day.
     safetyNote: Coats left on stools go missing on packed weekend nights.

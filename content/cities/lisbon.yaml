@@ -22,7 +22,7 @@ places:
     hours: Daily 07:30-03:00
     bestTime: After 22:00, when theatregoers and shift workers take the stools.
     whyAlone: The whole 1960s dining room is one winding counter, so everybody eats side by side and a single stool comes free long before a pair.
-    safetyNote: Saldanha metro shuts at about 01:00, two hours before the kitchen; order a car from your stool.
+    safetyNote: Saldanha metro shuts at about 01:00, before the kitchen does; order a car from your stool.
   - id: lisbon-gambrinus
     name: Gambrinus
     categoryId: food
@@ -59,15 +59,15 @@ places:
     name: Zé dos Cornos
     categoryId: food
     interestIds: [shared-tables, local-classics]
-    lat: 38.7149
-    lon: -9.1356
+    lat: 38.7142
+    lon: -9.1361
     address: Beco dos Surradores 5
     soloScore: 58
     socialScore: 74
     costLevel: 2
     costNote: Ask for a half portion of the ribs, and bring cash.
     durationMin: 60
-    hours: Mon-Sat 12:00-15:30
+    hours: Mon-Wed 12:00-16:00; Thu,Fri 12:00-16:00, 19:00-22:00; Sat 12:00-16:00
     bestTime: Noon on a weekday, ahead of the line down the steps.
     whyAlone: You are put on whichever stool is free at the shared tables, and it is hard to stay formal with neighbours who are also eating ribs by hand.
     safetyNote: It is up a stepped alley from Martim Moniz, where pickpockets watch the tram queue.
@@ -164,25 +164,10 @@ places:
     costLevel: 2
     costNote: Dearer than an ordinary imperial, with small pours for working along the taps.
     durationMin: 75
-    hours: Daily 15:00-24:00
+    hours: Daily 16:00-24:00
     bestTime: Dusk, when drinkers move out on to the steps and the castle lights up.
     whyAlone: The taps are all Portuguese and the room is tiny, so asking what to try next usually draws an opinion from the next stool too.
     safetyNote: The long stairway down to Rossio is polished limestone and slick after rain.
-  - id: lisbon-crew-hassan
-    name: Crew Hassan
-    categoryId: bars
-    interestIds: [local-bars, live-music, plant-based]
-    lat: 38.7238
-    lon: -9.1339
-    address: Rua Andrade 8A
-    soloScore: 56
-    socialScore: 72
-    costLevel: 1
-    costNote: Beer and meat-free plates are at cooperative prices; some gigs ask a little at the door.
-    durationMin: 120
-    bestTime: A jam night, once the basement has filled.
-    whyAlone: A cultural cooperative with shared sofas upstairs and jams in the basement, where new arrivals to Lisbon come in order to meet people.
-    safetyNote: Side streets around Intendente can be edgy late; return along Avenida Almirante Reis.
   - id: lisbon-cinemateca
     name: Cinemateca Portuguesa
     localName: Cinemateca Portuguesa – Museu do Cinema
@@ -296,7 +281,7 @@ places:
     costLevel: 2
     costNote: The long-term display and the temporary shows can be bought separately.
     durationMin: 90
-    hours: Tue-Thu 10:00-18:00; Fri,Sat 10:00-20:00; Sun 10:00-18:00
+    hours: Tue-Sun 10:00-18:00
     bestTime: A wet afternoon, when the rest of the Baixa is sheltering in shops.
     whyAlone: Chairs and couture stand in the stripped concrete shell of a bank, and you may have a whole floor to yourself a few steps from the busiest street in town.
     safetyNote: Crowds that stop for buskers on Rua Augusta attract bag-dippers.
@@ -555,37 +540,29 @@ places:
     bestTime: Before 13:00, while the fishmongers and fruit sellers are still trading.
     whyAlone: It is small enough to fetch a plate and still find a seat without someone to hold it, and the people around you mostly live in the next streets.
     safetyNote: No metro serves the district and trams thin out at night, so plan on a bus or taxi.
-  - id: lisbon-fabrica-braco-de-prata
-    name: Fábrica Braço de Prata
-    categoryId: music
-    interestIds: [live-music, dancing, jazz]
-    lat: 38.7437
-    lon: -9.1011
-    address: Rua da Fábrica de Material de Guerra 1
-    soloScore: 71
-    socialScore: 67
-    costLevel: 2
-    costNote: Concert nights carry a modest charge at the entrance.
-    durationMin: 150
-    hours: Wed,Thu 18:00-02:00; Fri,Sat 18:00-03:00
-    bestTime: Friday or Saturday from 22:00, when several rooms have music at once.
-    whyAlone: In the offices of an old arms factory everyone drifts between jazz, a dance floor and rooms of books, so nobody can tell who came with whom.
-    safetyNote: It is a long way from any metro station; book your ride home before leaving the yard.
-  - id: lisbon-pasteis-batalha
-    name: Pastelaria Batalha pastel de nata class
-    localName: Pastelaria Batalha
-    categoryId: markets
-    interestIds: [workshops, cooking, bakeries]
-    lat: 38.7104
-    lon: -9.1440
-    address: Rua da Horta Seca 1
-    soloScore: 63
-    socialScore: 86
-    costLevel: 3
-    costNote: The fee covers ingredients, a drink and the tarts you bake.
+
+meetups:
+  - id: lisbon-correr-lisboa
+    title: Correr Lisboa Tuesday run
+    type: run
+    venue: Cidade Universitária, by the Estádio Universitário
+    lat: 38.7528
+    lon: -9.1600
+    rrule: FREQ=WEEKLY;BYDAY=TU
+    startDate: 2026-01-06
+    startLocal: 19:15
+    durationMin: 75
+    expectations: A free club run with no sign-up, split into pace groups led by volunteers. The campus is large, so look up the exact spot on the club's page before you go.
+    active: true
+  - id: lisbon-massa-critica
+    title: Massa Crítica bike ride
+    type: other
+    venue: Marquês de Pombal, at the foot of Parque Eduardo VII
+    lat: 38.7262
+    lon: -9.1505
+    rrule: FREQ=MONTHLY;BYDAY=-1FR
+    startDate: 2026-01-30
+    startLocal: 19:00
     durationMin: 120
-    bestTime: A late-afternoon session, booked online; the confirmation says which branch to go to.
-    whyAlone: A family bakery splits the pastry folding and custard stirring round one worktop, so you are on a team within five minutes.
-    safetyNote: The syrup and the tins are fiercely hot; let your tart stand before you bite.
-    activityId: cooking
-    difficulty: 1
+    expectations: Cyclists gather above the roundabout and ride slowly through Lisbon by a route agreed on the spot. You need your own bike and lights, and winter turnouts are small.
+    active: true

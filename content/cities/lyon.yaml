@@ -20,7 +20,7 @@ places:
     costNote: These are luxury traders, though a slice of praline tart is within any budget.
     durationMin: 75
     hours: Tue-Sat 07:30-19:00; Sun 07:30-13:00
-    bestTime: Saturday at 11:00, when locals stop for oysters and white wine.
+    bestTime: Saturday at 11:00, when locals stop for oysters; many stalls shut for the early afternoon.
     whyAlone: The shellfish counters will open just six oysters for you, and the charcutiers cut pâté en croûte by the single slice.
     safetyNote: Be alert for pickpockets if you walk over from Part-Dieu station.
   - id: lyon-federations
@@ -43,15 +43,16 @@ places:
     name: Moi j'm'en fous, je triche
     categoryId: bars
     interestIds: [local-bars, games]
-    lat: 45.7699
-    lon: 4.8333
+    lat: 45.7696
+    lon: 4.8326
     address: 8 rue René-Leynaud
     soloScore: 44
     socialScore: 87
     costLevel: 1
     costNote: A small membership, taken at the bar, opens the whole games library.
     durationMin: 150
-    bestTime: Early in the evening, as tables are forming; volunteers set the opening days.
+    hours: Tue-Fri 19:00-24:00; Sat 15:00-24:00; Sun 15:00-19:00
+    bestTime: Early in the evening, while tables are still forming.
     whyAlone: Volunteers have run this games café since 2003, and they will explain the rules and find you a table that needs another player.
     safetyNote: Dealers hang about the lower Croix-Rousse slopes at night; use streets, not the stair passages.
   - id: lyon-johnnys-kitchen
@@ -154,3 +155,17 @@ places:
     safetyNote: Heatwave afternoons bring long queues and frayed tempers; use a locker for everything.
     activityId: swimming
     difficulty: 2
+
+meetups:
+  - id: lyon-friday-skate
+    title: Générations Roller Friday skate
+    type: other
+    venue: Place Bellecour
+    lat: 45.7578
+    lon: 4.8322
+    rrule: FREQ=WEEKLY;BYDAY=FR
+    startDate: 2026-01-09
+    startLocal: 20:30
+    durationMin: 120
+    expectations: Volunteer marshals lead an easier loop of the city, then a faster one for strong skaters. Bring skates and pads, know how to stop, and expect it to be off if the streets are wet.
+    active: true

@@ -51,7 +51,7 @@ places:
     costLevel: 2
     costNote: A wedge of tortilla and a vermouth make a cheap supper; larger plates cost more.
     durationMin: 45
-    hours: Mon-Fri 09:00-02:00; Sat,Sun 11:00-02:00
+    hours: Mon-Fri 09:00-02:00; Sat,Sun 11:45-02:00
     bestTime: Noon, when a fresh tortilla comes out and the barrels are still unclaimed.
     whyAlone: The runny tortilla is sold by the slice and eaten at a shared barrel, and one person can duck under the counter to the back room.
     safetyNote: Do not put a bag on the floor in the evening crush.
@@ -92,8 +92,8 @@ places:
     localName: Discoteca Azúcar
     categoryId: music
     interestIds: [dancing, clubs]
-    lat: 40.4101
-    lon: -3.6944
+    lat: 40.4105
+    lon: -3.6951
     address: Calle de Atocha 107
     soloScore: 41
     socialScore: 85
@@ -154,3 +154,17 @@ places:
     bestTime: Sunday after the Rastro, when the aisles turn into one big bar.
     whyAlone: Neighbours carry beer and plates from different stalls to the same few ledges, and making room for each other starts the talk.
     safetyNote: Wear your bag in front if you come through the Rastro crowds.
+
+meetups:
+  - id: madrid-bicicritica
+    title: Bicicrítica bike ride
+    type: other
+    venue: Plaza de Cibeles, in front of the city hall
+    lat: 40.4188
+    lon: -3.6927
+    rrule: FREQ=MONTHLY;BYDAY=-1TH
+    startDate: 2026-01-29
+    startLocal: 20:00
+    durationMin: 120
+    expectations: Madrid's mass ride has left Cibeles monthly since 2004, with no organiser and no fee. Turn up on a bike or skates and stay with the pack at junctions.
+    active: true

@@ -27,8 +27,8 @@ places:
     name: Bar de la Plaine
     categoryId: bars
     interestIds: [local-bars, local-spirits]
-    lat: 43.2942
-    lon: 5.3858
+    lat: 43.2940
+    lon: 5.3867
     address: 57 place Jean-Jaurès
     soloScore: 56
     socialScore: 79
@@ -123,6 +123,7 @@ places:
     safetyNote: Strong wind cancels sailings and there is no shade, so confirm the boat back.
   - id: marseille-cite-radieuse
     name: Cité Radieuse
+    localName: Unité d'Habitation
     categoryId: history
     interestIds: [architecture, design]
     lat: 43.2614
@@ -141,8 +142,8 @@ places:
     name: Au Petit Nice
     categoryId: bars
     interestIds: [local-bars, beer]
-    lat: 43.2950
-    lon: 5.3853
+    lat: 43.2954
+    lon: 5.3858
     address: 28 place Jean-Jaurès
     soloScore: 55
     socialScore: 70

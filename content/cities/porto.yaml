@@ -93,7 +93,7 @@ places:
     name: Graham's Port Lodge
     categoryId: history
     interestIds: [guided-walks, wine]
-    lat: 41.1362
+    lat: 41.1372
     lon: -8.6240
     address: Rua do Agro 141, Vila Nova de Gaia
     soloScore: 67

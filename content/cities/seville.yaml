@@ -53,7 +53,7 @@ places:
     costNote: Buying a drink, in cash, is usually all the flamenco costs.
     durationMin: 100
     hours: Daily 19:00-01:00
-    bestTime: By 20:00, to get a bench near the performers before the first set.
+    bestTime: Soon after 20:00, to get a bench near the performers well before they start.
     whyAlone: An old coal yard where the audience is packed along communal benches, with long gaps between sets and jugs that get shared.
     safetyNote: The surrounding lanes are a silent maze at night; note the way to Santa María la Blanca.
   - id: seville-taller-andaluz

@@ -51,7 +51,7 @@ places:
     costLevel: 2
     costNote: Flamenco and concerts are ticketed, while many club nights are not.
     durationMin: 150
-    hours: Daily 22:00-03:30
+    hours: Mon 23:00-03:30; Tue-Sun 22:00-03:30
     bestTime: Midweek, when it is one of the few full rooms in the old town.
     whyAlone: The painted front bar is where El Carmen's hostel guests and exchange students wash up, and groups dissolve on the small dance floor.
     safetyNote: Velluters, just south, has a red-light corner; head back by Plaça del Tossal.
