@@ -1,0 +1,133 @@
+import * as yup from 'yup';
+import { parseRule } from '../../src/utils/recurrence.js';
+import {
+  date,
+  degrees,
+  flag,
+  id,
+  integer,
+  keyed,
+  list,
+  matching,
+  MISSING,
+  oneOf,
+  parsedBy,
+  record,
+  text,
+  textThat,
+  time,
+} from './fields.js';
+import { parseHours } from './hoursLine.js';
+
+const REGIONS = [
+  'europe',
+  'middle-east-caucasus',
+  'asia',
+  'africa',
+  'north-america',
+  'central-america-caribbean',
+  'south-america',
+  'oceania',
+];
+const SERVICES = ['general', 'police', 'ambulance', 'fire', 'tourist'];
+const CURRENCIES = Intl.supportedValuesOf('currency');
+const NON_LATIN_LETTER = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
+
+function isTimeZone(timeZone) {
+  try {
+    return timeZone.includes('/') && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const currency = () => textThat('a currency code such as EUR', (code) => CURRENCIES.includes(code));
+const phoneNumber = () => matching('one phone number', /^\+?\d[\d -]*\d$/);
+const pin = { lat: degrees(90), lon: degrees(180) };
+
+export const category = record({ id: id(), name: text() });
+
+export const interest = record({ id: id(), categoryId: id(), name: text(), insiderOnly: flag() });
+
+export const activity = record({ id: id(), interestId: id(), name: text() });
+
+export const country = record({
+  name: text(),
+  currency: currency(),
+  language: id(),
+  emergency: record(Object.fromEntries(SERVICES.map((service) => [service, phoneNumber().optional()]))),
+  cities: keyed(record({ language: id() })),
+});
+
+export const city = record({
+  name: text(),
+  countryCode: matching('two capitals such as PT', /^[A-Z]{2}$/),
+  countryName: text().optional(),
+  currency: currency().optional(),
+  region: oneOf(REGIONS),
+  ...pin,
+  timezone: textThat('a time zone such as Europe/Lisbon', isTimeZone),
+  tier: oneOf(['free', 'wanderer']),
+  places: list(),
+  meetups: list(),
+  emergency: list(),
+  phrases: list(),
+});
+
+export const place = record({
+  id: id(),
+  name: text(),
+  localName: text().optional(),
+  categoryId: id(),
+  interestIds: list(id()).defined(MISSING),
+  ...pin,
+  address: text(),
+  soloScore: integer(0, 100),
+  socialScore: integer(0, 100),
+  costLevel: integer(1, 4),
+  costNote: text(),
+  durationMin: integer(5, 1440),
+  hours: parsedBy(parseHours).optional(),
+  bestTime: text(),
+  whyAlone: text(),
+  safetyNote: text(),
+  activityId: id().optional(),
+  difficulty: integer(1, 3).optional(),
+  checkedAt: date().optional(),
+});
+
+export const meetup = record({
+  id: id(),
+  title: text(),
+  type: oneOf(['language', 'run', 'games', 'dinner', 'other']),
+  venue: text(),
+  ...pin,
+  rrule: parsedBy(parseRule),
+  startDate: date(),
+  startLocal: time(),
+  durationMin: integer(5, 1440),
+  expectations: text(),
+  active: flag(),
+  checkedAt: date().optional(),
+});
+
+const phraseFields = {
+  id: id(),
+  english: text(),
+  local: text(),
+  romanised: text().when('local', ([local], schema) =>
+    NON_LATIN_LETTER.test(local) ? schema : schema.optional(),
+  ),
+};
+
+export const phrase = record(phraseFields);
+
+// A city's own file can replace, add to or omit what the city takes from its country and language.
+const orOmitted = (schema) => {
+  const omitted = record({ id: id(), omit: flag().isTrue('must be true, or the record left out') });
+  return yup.lazy((typed) => (typed?.omit === undefined ? schema : omitted));
+};
+
+export const cityEmergency = orOmitted(record({ id: id(), service: oneOf(SERVICES), number: phoneNumber() }));
+
+export const cityPhrase = orOmitted(record({ ...phraseFields, language: id(), order: integer(0, 999) }));
