@@ -3,12 +3,13 @@ import { join } from 'node:path';
 import { checkCatalogue } from './lib/checkCatalogue.js';
 import { runCommand } from './lib/command.js';
 import { formatProblems } from './lib/problems.js';
+import { cityFile } from './lib/yamlFile.js';
 
 await runCommand(
   'npm run content:check -- [folder] [--city lisbon,porto] [--unchecked]',
   { city: { type: 'string' }, unchecked: { type: 'boolean' } },
   ({ folder, city, unchecked: listUnchecked }) => {
-    const files = city?.split(',').map((id) => `cities/${id.trim()}.yaml`);
+    const files = city?.split(',').map((id) => cityFile(id.trim()));
     const unknown = files?.find((file) => !existsSync(join(folder, file)));
     if (unknown) throw new Error(`There is no ${join(folder, unknown)}.`);
 

@@ -1,4 +1,4 @@
-import { readCountries, readPhrasebooks, sharedEssentials, withOverrides } from './essentials.js';
+import { cityEssentials, readCountries, readPhrasebooks } from './essentials.js';
 import { parseHours } from './hoursLine.js';
 import { findBrokenLinks } from './integrity.js';
 import { problemAt } from './problems.js';
@@ -16,8 +16,8 @@ function readCity(source, cityId, countries, phrasebooks, problems) {
   const city = readRecord(source, [], schemas.city, problems, cityId);
   const places = readList('places', schemas.place);
   const meetups = readList('meetups', schemas.meetup);
-  const emergency = readList('emergency', schemas.cityEmergency);
-  const phrases = readList('phrases', schemas.cityPhrase);
+  const emergency = readList('emergency', schemas.orOmitted(schemas.cityEmergency));
+  const phrases = readList('phrases', schemas.orOmitted(schemas.cityPhrase));
   if (!city || !countries) return {};
 
   const { name, countryCode, region, lat, lon, timezone, tier } = city.doc;
@@ -29,13 +29,11 @@ function readCity(source, cityId, countries, phrasebooks, problems) {
 
   const { countryName = country.doc.name, currency = country.doc.currency } = city.doc;
   const doc = { id: cityId, name, countryCode, countryName, currency, region, lat, lon, timezone, tier };
-  const shared = sharedEssentials(cityId, country, phrasebooks);
   return {
     cities: [{ ...city, doc }],
     places: places.map((entry) => withFields(entry, parseHours(entry.doc.hours ?? ''))),
     meetups,
-    emergency: withOverrides(shared.emergency, emergency),
-    phrases: withOverrides(shared.phrases, phrases),
+    ...cityEssentials(cityId, country, phrasebooks, { emergency, phrases }),
   };
 }
 
@@ -47,7 +45,7 @@ export function readCatalogue(folder = CONTENT_FOLDER) {
   const problems = [];
   const readList = (name, schema) =>
     readRecords(readYamlFile(folder, `${name}.yaml`, problems), [], schema, problems);
-  const numbered = (entry, order) => withFields(entry, { order });
+  const numbered = (entry, position) => withFields(entry, { order: entry.doc.order ?? position });
   const taxonomy = {
     categories: readList('categories', schemas.category).map(numbered),
     interests: readList('interests', schemas.interest).map(numbered),

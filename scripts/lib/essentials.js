@@ -38,20 +38,24 @@ export function readCountries(folder, phrasebooks, cityIds, problems) {
   return new Map(Object.keys(source.data).map((code) => [code, readCountry(code)]));
 }
 
-export function sharedEssentials(cityId, country, phrasebooks) {
-  const language = country.doc.cities?.[cityId]?.language ?? country.doc.language;
-  return {
-    emergency: Object.entries(country.doc.emergency).map(([service, number]) => ({
-      doc: { id: `${cityId}-${service}`, cityId, service, number },
-      origin: country.origin,
-    })),
-    phrases: (phrasebooks.get(language) ?? []).map((entry, order) =>
-      withFields(entry, { id: `${cityId}-${entry.doc.id}`, cityId, language, order }),
-    ),
-  };
-}
-
-export const withOverrides = (shared, own) => [
+const withOverrides = (shared, own) => [
   ...shared.filter((entry) => !own.some(({ doc }) => doc.id === entry.doc.id)),
   ...own.filter(({ doc }) => !doc.omit),
 ];
+
+/** A city's `own` records replace, add to or omit those of its country and language, by id. */
+export function cityEssentials(cityId, country, phrasebooks, own) {
+  const language = country.doc.cities?.[cityId]?.language ?? country.doc.language;
+  const emergency = Object.entries(country.doc.emergency).map(([service, number]) => ({
+    doc: { id: `${cityId}-${service}`, cityId, service, number },
+    origin: country.origin,
+  }));
+  const phrases = (phrasebooks.get(language) ?? []).map((entry, order) =>
+    withFields(entry, { id: `${cityId}-${entry.doc.id}`, cityId, language, order }),
+  );
+  const ownPhrases = own.phrases.map((entry, position) => {
+    const order = phrases.find(({ doc }) => doc.id === entry.doc.id)?.doc.order ?? phrases.length + position;
+    return withFields(entry, { language, order, ...entry.doc });
+  });
+  return { emergency: withOverrides(emergency, own.emergency), phrases: withOverrides(phrases, ownPhrases) };
+}

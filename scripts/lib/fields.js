@@ -75,6 +75,8 @@ export const record = (shape) =>
   yup
     .object(shape)
     .typeError('must be a set of "field: value" lines')
+    .default(undefined)
+    .defined(MISSING)
     .nonNullable('is empty')
     .test((value, { path, createError }) => {
       const known = Object.keys(shape);
@@ -91,4 +93,6 @@ export const record = (shape) =>
 
 /** Fields named freely, such as city ids, each holding a `value`. */
 export const keyed = (value) =>
-  yup.lazy((typed) => record(Object.fromEntries(Object.keys(typed ?? {}).map((key) => [key, value]))));
+  yup.lazy((typed) =>
+    record(Object.fromEntries(Object.keys(typed ?? {}).map((key) => [key, value]))).optional(),
+  );

@@ -81,7 +81,7 @@ export function formatHours(hours) {
   for (const { days, open, close } of hours) {
     const names = formatDays(days);
     if (groups.at(-1)?.names !== names) groups.push({ names, shifts: [] });
-    groups.at(-1).shifts.push(`${open}-${close}`);
+    groups.at(-1).shifts.push(`${padTime(open)}-${padTime(close)}`);
   }
   return groups.map(({ names, shifts }) => `${names} ${shifts.join(', ')}`).join('; ');
 }

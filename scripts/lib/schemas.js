@@ -43,11 +43,18 @@ function isTimeZone(timeZone) {
 
 const currency = () => textThat('a currency code such as EUR', (code) => CURRENCIES.includes(code));
 const phoneNumber = () => matching('one phone number', /^\+?\d[\d -]*\d$/);
+const order = () => integer(0, 999);
 const pin = { lat: degrees(90), lon: degrees(180) };
 
-export const category = record({ id: id(), name: text() });
+export const category = record({ id: id(), name: text(), order: order().optional() });
 
-export const interest = record({ id: id(), categoryId: id(), name: text(), insiderOnly: flag() });
+export const interest = record({
+  id: id(),
+  categoryId: id(),
+  name: text(),
+  insiderOnly: flag(),
+  order: order().optional(),
+});
 
 export const activity = record({ id: id(), interestId: id(), name: text() });
 
@@ -122,12 +129,10 @@ const phraseFields = {
 
 export const phrase = record(phraseFields);
 
-// A city's own file can replace, add to or omit what the city takes from its country and language.
-const orOmitted = (schema) => {
-  const omitted = record({ id: id(), omit: flag().isTrue('must be true, or the record left out') });
-  return yup.lazy((typed) => (typed?.omit === undefined ? schema : omitted));
-};
+export const cityEmergency = record({ id: id(), service: oneOf(SERVICES), number: phoneNumber() });
 
-export const cityEmergency = orOmitted(record({ id: id(), service: oneOf(SERVICES), number: phoneNumber() }));
+export const cityPhrase = record({ ...phraseFields, language: id().optional(), order: order().optional() });
 
-export const cityPhrase = orOmitted(record({ ...phraseFields, language: id(), order: integer(0, 999) }));
+const omitted = record({ id: id(), omit: flag().isTrue('must be true, or the record left out') });
+
+export const orOmitted = (schema) => yup.lazy((typed) => (typed?.omit === undefined ? schema : omitted));

@@ -14,7 +14,7 @@ const SYNTAX_HINTS = {
 export const parseYaml = (source, lineCounter) =>
   parseDocument(source, { schema: 'failsafe', prettyErrors: false, lineCounter });
 
-export const decode = (bytes) => new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+export const cityFile = (id) => `cities/${id}.yaml`;
 
 // Valid YAML that would silently lose text, such as the address "Calle 10 #5-22".
 function findTraps(doc) {
@@ -39,7 +39,7 @@ function findTraps(doc) {
 export function readYamlFile(folder, file, problems) {
   let source;
   try {
-    source = decode(readFileSync(join(folder, file)));
+    source = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(join(folder, file)));
   } catch (error) {
     const causes = { ENOENT: 'is missing', ERR_ENCODING_INVALID_ENCODED_DATA: 'must be saved as UTF-8' };
     problems.push({ file, message: causes[error.code] ?? error.message });
