@@ -28,12 +28,13 @@ export const createDeleteAccount = ({ db, auth, clock }) =>
       throw new HttpsError('failed-precondition', 'Sign in again to delete this account.');
     }
 
-    // The marker comes first, since ID tokens outlive the account and could refill it.
-    // The auth record goes last, so that a run that failed halfway can be repeated.
+    // The marker comes first, since ID tokens outlive the account and could refill it. Purchases go
+    // before the documents, since a check of one writes the entitlement. The auth record goes last, so
+    // that a run that failed halfway can be repeated.
     const marker = { deletedAt: clock(), accountToken: accountTokenFor(uid) };
     await deletedAccounts(db).doc(uid).set(toStored(marker));
-    await db.recursiveDelete(userDoc(db, uid));
     await freePurchases(db, uid);
+    await db.recursiveDelete(userDoc(db, uid));
     await deleteAuthRecord(auth, uid);
     return {};
   });

@@ -4,12 +4,13 @@ const sha256 = (text) => createHash('sha256').update(text).digest('hex');
 
 export const userDoc = (db, userId) => db.collection('users').doc(userId);
 export const entitlementDoc = (db, userId) => userDoc(db, userId).collection('entitlement').doc('current');
+export const heldPurchasesDoc = (db, userId) => entitlementDoc(db, userId).parent.doc('purchases');
 export const deletedAccounts = (db) => db.collection('deletedAccounts');
 export const purchases = (db) => db.collection('purchases');
 export const purchasesOf = (db, userId) => purchases(db).where('userId', '==', userId);
 
 // Hashed, because a Play token may be too long for a document id.
-export const purchaseId = (store, receipt) => sha256(`${store}:${receipt}`);
+export const purchaseId = ({ store, receipt }) => sha256(`${store}:${receipt}`);
 
 /** What the app gives the store to tie a purchase to an account. Apple takes only a UUID. */
 export const accountTokenFor = (userId) =>

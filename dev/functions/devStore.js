@@ -24,10 +24,8 @@ function createActions(services) {
     async purchase({ storeAccount, productId, accountToken = null, pending }) {
       if (!productId) throw new HttpsError('invalid-argument', 'Send a productId.');
       const doc = subscriptions(db).doc();
-      const standing = pending
-        ? { state: 'pending', paidUntil: null, renews: false }
-        : paidPeriodFrom(clock());
-      await doc.set({ receipt: doc.id, storeAccount, productId, accountToken, ...standing });
+      const term = pending ? { state: 'pending', paidUntil: null, renews: false } : paidPeriodFrom(clock());
+      await doc.set({ receipt: doc.id, storeAccount, productId, accountToken, ...term });
       return { store: STORE, receipt: doc.id };
     },
 

@@ -13,7 +13,7 @@ export async function checkPurchase(services, { userId, store, receipt }) {
 
   const purchase = await recordAnswer(services, { userId, store, plan, subscription, askedAt });
   if (subscription.unacknowledged && purchase.state === 'active') {
-    // The plan is granted, so a failure here is not the buyer's. The next check, within the hour, tries again.
+    // The plan is granted either way. The next check, an hour on, tries again.
     await client.acknowledge(subscription).catch(() => warn('Purchase not acknowledged', { userId, plan }));
   }
   return purchase;

@@ -2,11 +2,11 @@ import { HttpsError } from 'firebase-functions/https';
 import { withLedger } from './ledger.js';
 import { mayHold } from './ownership.js';
 import { nextCheckTime, retryTime } from './schedule.js';
-import { replacedStanding, standingOf } from './standing.js';
+import { replacedTerm, termOf } from './term.js';
 
 /** Files a store's answer under an account, if the purchase is that account's, and returns the record. */
 export const recordAnswer = (services, { userId, store, plan, subscription, askedAt }) =>
-  withLedger(services, async ({ find, save, isDeletedUser, isDeletedAccount }, now) => {
+  withLedger(services, async ({ find, save, isDeletedUser, isTokenOfDeletedUser }, now) => {
     if (await isDeletedUser(userId)) throw new HttpsError('permission-denied', 'This account is deleted.');
 
     const { receipt, replaces } = subscription;
@@ -14,7 +14,7 @@ export const recordAnswer = (services, { userId, store, plan, subscription, aske
     const known = await find(store, receipt);
     const predecessor = replaces ? await find(store, replaces) : null;
     const record = known ?? predecessor;
-    if (!(await mayHold({ userId, accountToken, record, isDeletedAccount }))) {
+    if (!(await mayHold({ userId, accountToken, record, isTokenOfDeletedUser }))) {
       throw new HttpsError('permission-denied', 'This purchase belongs to another account.');
     }
     // A slow answer must not undo a newer one.
@@ -23,7 +23,7 @@ export const recordAnswer = (services, { userId, store, plan, subscription, aske
     const purchase = {
       firstSeenAt: now,
       ...known,
-      ...standingOf(subscription, known, now),
+      ...termOf(subscription, known, now),
       userId,
       store,
       receipt,
@@ -35,8 +35,8 @@ export const recordAnswer = (services, { userId, store, plan, subscription, aske
 
     const changes = [purchase];
     if (replaces && !predecessor?.replaced) {
-      const standing = replacedStanding(predecessor, now);
-      changes.push({ ...predecessor, ...standing, store, receipt: replaces, nextCheckAt: null });
+      const term = replacedTerm(predecessor, now);
+      changes.push({ ...predecessor, ...term, store, receipt: replaces, nextCheckAt: null });
     }
     await save(changes, [known?.userId]);
     return purchase;
@@ -44,8 +44,7 @@ export const recordAnswer = (services, { userId, store, plan, subscription, aske
 
 /** With no answer the paid dates stand as they are: no time is granted and none is taken. */
 export const recordNoAnswer = (services, { store, receipt }) =>
-  withLedger(services, async ({ find, save, isDeletedUser }, now) => {
+  withLedger(services, async ({ find, save }, now) => {
     const purchase = await find(store, receipt);
-    if (!purchase?.userId || (await isDeletedUser(purchase.userId))) return;
-    await save([{ ...purchase, nextCheckAt: retryTime(purchase, now) }]);
+    if (purchase?.userId) await save([{ ...purchase, nextCheckAt: retryTime(purchase, now) }]);
   });

@@ -64,7 +64,8 @@ function toSubscription({ status, transaction, renewal }) {
 /** The App Store Server API. A receipt is any transaction id of the subscription. */
 export function createAppleStore({ fetch, readSecret, timeout = REQUEST_TIMEOUT }) {
   async function lookUp(receipt) {
-    const token = await signRequestToken(requireKey(readSecret, ['issuerId', 'keyId', 'privateKey']));
+    const key = requireKey(readSecret, ['issuerId', 'keyId', 'privateKey']);
+    const token = await signRequestToken(key);
 
     // App Review and TestFlight buy in the sandbox with a production build.
     for (const environment of [PRODUCTION, SANDBOX]) {
@@ -72,6 +73,8 @@ export function createAppleStore({ fetch, readSecret, timeout = REQUEST_TIMEOUT 
         send({ fetch, timeout }, `${environment}/${resource}/${encodeURIComponent(receipt)}`, { token });
       const reply = await get('subscriptions');
       if (reply.body?.errorCode === TRANSACTION_NOT_FOUND) continue;
+      // Production knows nothing of an app before its first release, and says so with a 401.
+      if (reply.status === 401 && environment === PRODUCTION && key.unreleased) continue;
       if (reply.body?.errorCode === INVALID_TRANSACTION_ID) return null;
 
       const entry = await findEntry(successfulBody(reply), receipt, get);

@@ -39,7 +39,7 @@ function toSubscription(receipt, purchase) {
     receipt,
     productId: item.productId,
     state: STATES.get(purchase.subscriptionState),
-    paidUntil: expiryOf(item),
+    paidUntil: wasPaid ? expiryOf(item) : null,
     renews: item.autoRenewingPlan?.autoRenewEnabled === true,
     accountToken: account?.obfuscatedExternalAccountId,
     replaces: wasPaid ? purchase.linkedPurchaseToken : undefined,

@@ -1,7 +1,7 @@
 const endedBy = (time, paidUntil) => (paidUntil ? Math.min(paidUntil, time) : null);
 
-/** The standing of a purchase that a newer one has taken the place of. It never counts again. */
-export const replacedStanding = (record, now) => ({
+/** The term of a purchase that a newer one has taken the place of. It never counts again. */
+export const replacedTerm = (record, now) => ({
   state: 'ended',
   paidUntil: endedBy(now, record?.paidUntil),
   renews: false,
@@ -9,8 +9,8 @@ export const replacedStanding = (record, now) => ({
 });
 
 /** What a store's answer is worth now, given our earlier record of the purchase, if any. */
-export function standingOf({ state, paidUntil, renews }, record, now) {
-  if (record?.replaced) return replacedStanding(record, now);
+export function termOf({ state, paidUntil, renews }, record, now) {
+  if (record?.replaced) return replacedTerm(record, now);
   if (state === 'pending') return { state, paidUntil: null, renews: false };
   if (state === 'active' && paidUntil > now) return { state, paidUntil, renews };
 
