@@ -215,7 +215,7 @@ ID:
   name: Indonesia
   currency: IDR
   language: id
-  emergency: { general: 112, police: 110, ambulance: 119, fire: 113 }
+  emergency: { police: 110, ambulance: 119, fire: 113 }
 
 IE:
   name: Ireland
@@ -281,7 +281,7 @@ LK:
   name: Sri Lanka
   currency: LKR
   language: si
-  emergency: { police: 119, ambulance: 110, fire: 110 }
+  emergency: { police: 119, ambulance: 1990, fire: 110 }
 
 LT:
   name: Lithuania

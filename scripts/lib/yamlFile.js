@@ -3,11 +3,14 @@ import { join } from 'node:path';
 import { LineCounter, parseDocument, visit } from 'yaml';
 
 const QUOTE_IT = 'put the whole text in "double quotes"';
+const STARTS_WITH_SIGN = `the text starts with a sign that YAML reads as its own: ${QUOTE_IT}`;
 const SYNTAX_HINTS = {
+  BAD_SCALAR_START: STARTS_WITH_SIGN,
   BLOCK_AS_IMPLICIT_KEY: `a colon and a space start a new field: ${QUOTE_IT}, or mend the next line's indent`,
   DUPLICATE_KEY: 'this field is given twice; a new record starts with "- id:"',
   MULTIPLE_DOCS: 'a second document starts here: remove the "---"',
   TAB_AS_INDENT: 'indent with spaces, not tabs',
+  UNEXPECTED_TOKEN: `cannot be read: mend the indent, or ${QUOTE_IT}`,
 };
 
 /** Every value is read as text and typed later by its field, so 000 stays 000 and NO stays Norway. */
@@ -21,6 +24,7 @@ function findTraps(doc) {
   const traps = [];
   visit(doc, {
     Scalar(_, node) {
+      if (node.anchor || node.tag) traps.push({ pos: node.range, message: STARTS_WITH_SIGN });
       if (node.type === 'PLAIN' && /^(\S| \d+\S*$| \d+\w?-\d)/.test(node.comment ?? '')) {
         traps.push({
           pos: node.range,
@@ -29,7 +33,7 @@ function findTraps(doc) {
       }
     },
     Alias(_, node) {
-      if (!node.resolve(doc)) traps.push({ pos: node.range, message: `starts with "*": ${QUOTE_IT}` });
+      if (!node.resolve(doc)) traps.push({ pos: node.range, message: STARTS_WITH_SIGN });
     },
   });
   return traps;

@@ -1,0 +1,1 @@
+- { id: climbing, interestId: climbing, name: Climbing }

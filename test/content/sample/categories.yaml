@@ -1,0 +1,2 @@
+- { id: music, name: Music & stage }
+- { id: sport, name: Sport & adventure }

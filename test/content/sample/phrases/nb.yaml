@@ -1,0 +1,3 @@
+- id: hello
+  english: Hello
+  local: Hei
