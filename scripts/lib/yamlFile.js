@@ -2,12 +2,14 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LineCounter, parseDocument, visit } from 'yaml';
 
+const NO_BREAK_SPACE = '\u00a0';
 const QUOTE_IT = 'put the whole text in "double quotes"';
 const STARTS_WITH_SIGN = `the text starts with a sign that YAML reads as its own: ${QUOTE_IT}`;
 const SYNTAX_HINTS = {
   BAD_SCALAR_START: STARTS_WITH_SIGN,
   BLOCK_AS_IMPLICIT_KEY: `a colon and a space start a new field: ${QUOTE_IT}, or mend the next line's indent`,
   DUPLICATE_KEY: 'this field is given twice; a new record starts with "- id:"',
+  MULTILINE_IMPLICIT_KEY: 'is not "field: value", with a space after the colon',
   MULTIPLE_DOCS: 'a second document starts here: remove the "---"',
   TAB_AS_INDENT: 'indent with spaces, not tabs',
   UNEXPECTED_TOKEN: `cannot be read: mend the indent, or ${QUOTE_IT}`,
@@ -15,7 +17,11 @@ const SYNTAX_HINTS = {
 
 /** Every value is read as text and typed later by its field, so 000 stays 000 and NO stays Norway. */
 export const parseYaml = (source, lineCounter) =>
-  parseDocument(source, { schema: 'failsafe', prettyErrors: false, lineCounter });
+  parseDocument(source.replaceAll(NO_BREAK_SPACE, ' '), {
+    schema: 'failsafe',
+    prettyErrors: false,
+    lineCounter,
+  });
 
 export const cityFile = (id) => `cities/${id}.yaml`;
 

@@ -39,6 +39,7 @@ test.each([
   ['Mill Lane', 'Mill Lane: the back door', ':38: a colon and a space start a new field'],
   ['Mill Lane', '&Co House, Mill Lane', ':38: the text starts with a sign'],
   ['Mill Lane', "'Old' Mill Lane", ':38: cannot be read'],
+  ['address: Mill', 'address:Mill', ':38: is not "field: value"'],
   ['    address: Mill', '\taddress: Mill', ':38: indent with spaces'],
 ])('%j typed as %j is invalid', (before, after, message) => {
   files.replace(HOBART, before, after);

@@ -48,7 +48,7 @@ test.each([
   ['accents as separate marks', (text) => text.normalize('NFD')],
   ['loosely typed hours', (text) => text.replace('Mon-Sat 09:00-23:30', 'monday – SAT 9:00 – 23.30')],
   ['a typeset minus', (text) => text.replace('-42.8712', '−42.8712')],
-  ['a no-break space', (text) => text.replace('12 Wharf', '12\u00a0Wharf')],
+  ['no-break spaces', (text) => text.replace(': 12 Wharf', ':\u00a012\u00a0Wharf')],
   ['numbers and times in quotes', (text) => text.replace(' 94', ' "94"').replace('19:30', "'19:30'")],
   ['Yes for true', (text) => text.replace('active: true', 'active: Yes')],
   [
