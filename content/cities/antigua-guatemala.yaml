@@ -58,30 +58,13 @@ places:
     whyAlone: You stoop through a half-height door into a candlelit mezcal bar so small that there is only ever one conversation going.
     safetyNote: Late walkers have been mugged on the quiet blocks nearby; call a car even for a short way home.
 
-  - id: antigua-guatemala-the-snug
-    name: The Snug
-    categoryId: bars
-    interestIds: [local-bars, beer]
-    lat: 14.5553
-    lon: -90.7345
-    address: 6a Calle Poniente
-    soloScore: 56
-    socialScore: 80
-    costLevel: 2
-    costNote: Local lager is at backpacker rates, and Irish whiskey carries an import premium.
-    durationMin: 90
-    hours: Daily 12:00-23:00
-    bestTime: Early evening, when the long-term residents drop in.
-    whyAlone: This Irish bar lives up to its name, and the people at your elbow are generally just back from Acatenango or wanting to hear from someone who is.
-    safetyNote: Draw cash earlier and inside a bank, as street machines near the park have a record of card skimming.
-
   - id: antigua-guatemala-la-tortilla
     name: La Tortilla Cooking School
     categoryId: markets
     interestIds: [workshops, cooking]
     lat: 14.5582
     lon: -90.7375
-    address: 3a Calle Poniente
+    address: 3a Calle Poniente 25
     soloScore: 60
     socialScore: 87
     costLevel: 3
@@ -96,7 +79,7 @@ places:
 
   - id: antigua-guatemala-capuchinas
     name: Las Capuchinas convent
-    localName: Convento de las Capuchinas
+    localName: Iglesia y Convento de las Capuchinas
     categoryId: history
     interestIds: [architecture, ruins, sacred-sites]
     lat: 14.5599

@@ -53,7 +53,7 @@ places:
     costLevel: 1
     costNote: Cold bottled beer costs less here than almost anywhere else inside the walls.
     durationMin: 80
-    hours: Daily 12:00-02:00
+    hours: Daily 12:00-23:00
     bestTime: Seven to nine, inside by the speakers instead of on the terrace.
     whyAlone: Classic salsa plays in a tiny room papered with photographs of musicians, where regulars dance in the aisle and clink bottles with whoever is nearest.
     safetyNote: The square outside draws hustlers and sex trade late on; leave by eleven and turn down offers of another venue.
@@ -62,8 +62,8 @@ places:
     name: Café Havana
     categoryId: music
     interestIds: [live-music, dancing]
-    lat: 10.4224
-    lon: -75.5443
+    lat: 10.4222
+    lon: -75.5453
     address: Calle de la Media Luna, at Calle del Guerrero, Getsemaní
     soloScore: 47
     socialScore: 78
@@ -122,8 +122,8 @@ places:
     costLevel: 2
     costNote: Buy at the official window; guides at the gate set their own fees.
     durationMin: 100
-    hours: Daily 07:00-18:00
-    bestTime: By eight, before the cruise parties and the glare.
+    hours: Daily 09:00-18:00
+    bestTime: As early as you can, before the cruise parties and the glare.
     whyAlone: The tunnels were cut to carry the sound of a single approaching footstep, an effect you only hear when you go down by yourself.
     safetyNote: The lower passages are steep, dark and sometimes flooded, so turn round where the bulbs end.
 

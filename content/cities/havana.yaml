@@ -19,7 +19,7 @@ places:
     costLevel: 2
     costNote: Plates are large for the money; bring cash and ask which exchange rate the bill uses.
     durationMin: 60
-    hours: Daily 13:00-24:00
+    hours: Mon-Sat 13:00-24:00
     bestTime: Before seven, ahead of the line at the door.
     whyAlone: The graffitied rooms are so cramped that your prawns and avocado arrive almost on the next diner's table, under a sign boasting that Hemingway never came.
     safetyNote: Touts outside may claim it is shut to lead you elsewhere; try the door yourself.
@@ -36,7 +36,7 @@ places:
     costLevel: 2
     costNote: Drinks are stamped on a card and paid at the exit, with a heavy fine for losing it.
     durationMin: 180
-    hours: Thu-Sun 20:00-02:00
+    hours: Thu-Sat 20:00-02:00
     bestTime: At opening, after confirming it is on, since it shuts for rehangs and power shortages.
     whyAlone: Everyone roams this old cooking-oil factory between photographs, films and bands, so you are never seen standing without company.
     safetyNote: Fuel shortages make late taxis scarce; arrange the return with the driver who brings you.

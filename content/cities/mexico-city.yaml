@@ -139,7 +139,7 @@ places:
     costLevel: 2
     costNote: One café lechero rents a table for as long as the newspaper lasts.
     durationMin: 50
-    hours: Mon-Sat 07:00-22:00; Sun 08:00-20:00
+    hours: Mon-Sat 08:00-22:00; Sun 08:00-20:00
     bestTime: Mid-morning on a weekday, among the regulars from the newspaper offices on Bucareli.
     whyAlone: Reporters and poets have sat alone in this high brown room since the 1950s, and Bolaño put it in The Savage Detectives as Café Quito.
     safetyNote: Protests at the nearby Interior Ministry often close Bucareli; approach from Reforma along Morelos.
@@ -173,7 +173,7 @@ places:
     costLevel: 2
     costNote: Wild agaves cost well above espadín, so ask for the smaller pour when exploring.
     durationMin: 80
-    hours: Wed-Sat 18:00-01:30
+    hours: Wed 19:00-23:00; Thu-Sat 19:00-01:30
     bestTime: Eight on a Thursday, early enough to get an elbow on the bar.
     whyAlone: The mezcal comes from plain village bottles in a narrow candlelit room, and working out what to order turns into a conference with whoever is beside you.
     safetyNote: These spirits often pass 48% and hit harder at this altitude; Luis Moya is dim, so book a car from inside.
@@ -207,7 +207,7 @@ places:
     costLevel: 3
     costNote: Mariachis charge by the song, so agree the fee first or enjoy what the next table has paid for.
     durationMin: 90
-    hours: Sun-Thu 13:00-02:00; Fri,Sat 13:00-03:00
+    hours: Sun-Thu 13:00-01:00; Fri,Sat 13:00-02:00
     bestTime: From seven to ten, when families are celebrating and several bands play at once.
     whyAlone: Mariachis have worked this cantina since 1925. Birthday parties sing at the tops of their voices and tend to draw a lone neighbour into the chorus.
     safetyNote: Garibaldi borders Tepito and Lagunilla; come and go by app car on Eje Central and refuse touts for other bars.
@@ -222,7 +222,7 @@ places:
     soloScore: 95
     socialScore: 21
     costLevel: 1
-    costNote: Seats undercut the chains and drop further on Tuesdays and Wednesdays.
+    costNote: Seats undercut the chains and drop further midweek; the box office shuts at about nine.
     durationMin: 150
     hours: Daily 12:00-23:00
     bestTime: A weekday screening around six, leaving time for the bookshops and the lawn.
@@ -253,15 +253,15 @@ places:
     categoryId: music
     interestIds: [dancing, live-music]
     lat: 19.4140
-    lon: -99.1640
+    lon: -99.1648
     address: Querétaro 230, at Medellín, Roma Norte
     soloScore: 44
     socialScore: 86
     costLevel: 2
     costNote: The cover pays for the Cuban band, and standing saves you from reserving a table.
     durationMin: 180
-    hours: Wed-Sat 21:00-03:00
-    bestTime: Wednesday or Thursday at opening, when a basic lesson usually comes before the band.
+    hours: Thu-Sat 21:00-03:00
+    bestTime: Thursday at opening, when a basic lesson usually comes before the band.
     whyAlone: The floor is too packed for showy turns, which suits a salsa beginner, and strangers ask one another to dance from the first song.
     safetyNote: Finish your mojito before you dance and order a fresh one afterwards.
     activityId: dancing
@@ -479,8 +479,8 @@ places:
     name: Audiorama
     categoryId: baths
     interestIds: [quiet-places, parks]
-    lat: 19.4190
-    lon: -99.1830
+    lat: 19.4195
+    lon: -99.1814
     address: Bosque de Chapultepec, first section, behind the Tribuna Monumental
     soloScore: 97
     socialScore: 6
@@ -514,9 +514,9 @@ places:
     name: Casa Jacaranda cooking class
     categoryId: markets
     interestIds: [workshops, cooking, shared-tables]
-    lat: 19.4126
-    lon: -99.1594
-    address: Colonia Roma; the meeting point is sent when you book
+    lat: 19.4105
+    lon: -99.1634
+    address: Around Mercado de Medellín, Roma Sur; the meeting point is sent when you book
     soloScore: 58
     socialScore: 92
     costLevel: 4

@@ -115,7 +115,8 @@ places:
     difficulty: 1
 
   - id: panama-city-parque-metropolitano
-    name: Parque Natural Metropolitano
+    name: Metropolitan Natural Park
+    localName: Parque Natural Metropolitano
     categoryId: nature
     interestIds: [hiking, wildlife, viewpoints]
     lat: 8.9862

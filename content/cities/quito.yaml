@@ -94,7 +94,8 @@ places:
     safetyNote: If something is squirted on your coat, keep walking and refuse help, as it is an old-town theft routine.
 
   - id: quito-casa-del-alabado
-    name: Casa del Alabado
+    name: Casa del Alabado Museum of Pre-Columbian Art
+    localName: Casa del Alabado
     categoryId: art
     interestIds: [museums, design]
     lat: -0.2213

@@ -8,7 +8,8 @@ tier: wanderer
 
 places:
   - id: san-jose-mercado-central
-    name: Mercado Central
+    name: Central Market
+    localName: Mercado Central
     categoryId: food
     interestIds: [counter-dining, local-classics, local-markets]
     lat: 9.9346
@@ -60,7 +61,7 @@ places:
     safetyNote: The stepped plaza next door empties at dusk; stay on Avenida Central when you come out.
 
   - id: san-jose-teatro-nacional
-    name: Teatro Nacional
+    name: National Theatre
     localName: Teatro Nacional de Costa Rica
     categoryId: history
     interestIds: [architecture, theatre, historic-cafes]
