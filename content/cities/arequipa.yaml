@@ -60,7 +60,8 @@ places:
     safetyNote: The shopping streets south of the market have more pickpockets than the hall itself.
 
   - id: arequipa-museo-santuarios-andinos
-    name: Museo Santuarios Andinos
+    name: Andean Sanctuaries Museum
+    localName: Museo Santuarios Andinos
     categoryId: art
     interestIds: [museums, science]
     lat: -16.3999

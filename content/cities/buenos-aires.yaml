@@ -430,7 +430,7 @@ places:
     name: Biking Buenos Aires
     categoryId: sport
     interestIds: [outdoors, cycling, street-art]
-    lat: -34.6184
+    lat: -34.6195
     lon: -58.3745
     address: Perú 988
     soloScore: 61

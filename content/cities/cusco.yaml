@@ -117,8 +117,8 @@ places:
     localName: Planetario Cusco
     categoryId: art
     interestIds: [museums, science]
-    lat: -13.5055
-    lon: -71.9775
+    lat: -13.5068
+    lon: -71.9862
     address: Fundo Llaullipata, near Sacsayhuamán
     soloScore: 76
     socialScore: 55

@@ -133,7 +133,8 @@ places:
     safetyNote: Hot water and dry mountain air bring on dizziness, so drink between pools and stand up slowly.
 
   - id: mendoza-parque-san-martin
-    name: Parque General San Martín
+    name: General San Martín Park
+    localName: Parque General San Martín
     categoryId: nature
     interestIds: [parks, waterfronts]
     lat: -32.8925

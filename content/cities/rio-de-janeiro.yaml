@@ -149,23 +149,24 @@ places:
     activityId: hiking
     difficulty: 1
 
-  - id: rio-de-janeiro-samba-do-trabalhador
-    name: Samba do Trabalhador
-    localName: Renascença Clube
-    categoryId: music
-    interestIds: [live-music, traditional-music]
-    lat: -22.9243
-    lon: -43.2487
-    address: Rua Barão de São Francisco 54, Andaraí
-    soloScore: 58
-    socialScore: 78
-    costLevel: 2
-    costNote: You pay a modest entry to the club and buy beer by the bottle or bucket.
-    durationMin: 210
-    hours: Mon 16:30-21:30
-    bestTime: Monday by 17:30, to get near the musicians before the offices empty.
-    whyAlone: Professional sambistas spend their day off playing round a table in the yard of a historic Black social club. The packed crowd sings every line and adopts newcomers.
-    safetyNote: Andaraí has no metro, so order a car from inside the club before the last song.
+  - id: rio-de-janeiro-arpoador
+    name: Praia do Arpoador
+    categoryId: sport
+    interestIds: [waterfronts, surfing, viewpoints]
+    lat: -22.9888
+    lon: -43.1928
+    address: Avenida Francisco Bhering, Ipanema
+    soloScore: 76
+    socialScore: 42
+    costLevel: 1
+    costNote: Watching from the rock is free, and tents on the sand hire boards by the hour.
+    durationMin: 120
+    hours: Daily 06:00-19:00
+    bestTime: First light on a weekday for the waves, or sunset for the view.
+    whyAlone: A left-hander peels off the rock a short walk from the metro. One patient visitor is tolerated in the tight local line-up far sooner than a group.
+    safetyNote: The take-off is close to the rocks, and anything left on the sand while you surf will be gone.
+    activityId: surfing
+    difficulty: 2
 
 meetups:
   - id: rio-de-janeiro-pedra-do-sal
@@ -179,4 +180,17 @@ meetups:
     startLocal: 19:00
     durationMin: 240
     expectations: Free street samba at the foot of the rock, unless it pours. It gets tightly packed and phones are stolen, so come early, carry little and leave by car.
+    active: true
+
+  - id: rio-de-janeiro-samba-do-trabalhador
+    title: Samba do Trabalhador
+    type: other
+    venue: Renascença Clube, Rua Barão de São Francisco 54, Andaraí
+    lat: -22.9243
+    lon: -43.2487
+    rrule: FREQ=WEEKLY;BYDAY=MO
+    startDate: 2026-01-05
+    startLocal: 16:30
+    durationMin: 300
+    expectations: Musicians spend their day off playing round a table in a historic Black social club, and the whole yard sings. Pay at the gate, and order a car home from inside.
     active: true

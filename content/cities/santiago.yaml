@@ -107,7 +107,7 @@ places:
     costLevel: 1
     costNote: Seats and wifi come courtesy of the borough, with no card needed to read.
     durationMin: 75
-    hours: Mon-Fri 09:00-19:00
+    hours: Mon-Fri 09:00-19:45; Sat,Sun 10:00-19:45
     bestTime: Before 11:00, while desks by the windows are still going.
     whyAlone: A glass-sided public library beside a shallow pool, filled with people working quietly on their own and a good place to plan the next leg.
     safetyNote: Take your laptop with you even for a minute away from the desk.
