@@ -11,8 +11,8 @@ places:
     name: Osteria del Sole
     categoryId: bars
     interestIds: [local-bars, shared-tables, wine]
-    lat: 44.4933
-    lon: 11.3446
+    lat: 44.4940
+    lon: 11.3445
     address: Vicolo Ranocchi 1d
     soloScore: 60
     socialScore: 84
@@ -112,8 +112,8 @@ places:
     name: Mercato Ritrovato
     categoryId: markets
     interestIds: [local-markets, street-food, shared-tables]
-    lat: 44.5010
-    lon: 11.3348
+    lat: 44.5022
+    lon: 11.3349
     address: Piazzetta Pier Paolo Pasolini, Via Azzo Gardino 65
     soloScore: 74
     socialScore: 62
@@ -121,7 +121,7 @@ places:
     costNote: Growers sell direct, and a cone of fried Adriatic fish makes an inexpensive lunch.
     durationMin: 75
     hours: Sat 09:00-14:00
-    bestTime: Noon on Saturday, outside the August break.
+    bestTime: Noon on a Saturday from September to June, as it pauses in high summer.
     whyAlone: The people behind the stalls made the cheese or beer themselves, and lunch is eaten at trestles in the Cineteca's courtyards beside local families.
     safetyNote: Leave by Via delle Lame if the small park next door looks empty, as dealers sometimes use it.
   - id: bologna-mutenye

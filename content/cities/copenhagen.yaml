@@ -12,7 +12,7 @@ places:
     localName: Folkehuset Absalon
     categoryId: food
     interestIds: [shared-tables, games, workshops]
-    lat: 55.6652
+    lat: 55.6654
     lon: 12.5503
     address: Sønder Boulevard 73
     soloScore: 57
@@ -154,7 +154,33 @@ places:
     costLevel: 1
     costNote: Students get a discount, but the full price is still low for the old town.
     durationMin: 120
-    hours: Mon-Fri 09:00-23:00; Sat 10:00-23:00
+    hours: Mon 12:00-18:00; Tue-Sat 12:00-23:00
     bestTime: Tuesday evening in term, the long-standing night for swing dancing.
     whyAlone: Volunteers from many countries run this café beside the Round Tower. You need not be a student, and on swing nights partners change with every song.
     safetyNote: Købmagergade is deserted once the shops shut, though Nørreport is only five minutes up it.
+
+meetups:
+  - id: copenhagen-absalon-dinner
+    title: Communal dinner at Absalon
+    type: dinner
+    venue: Folkehuset Absalon, Sønder Boulevard 73
+    lat: 55.6654
+    lon: 12.5503
+    rrule: FREQ=DAILY
+    startDate: 2026-01-05
+    startLocal: 18:00
+    durationMin: 90
+    expectations: One set meal for about two hundred people, passed along long tables. Buy a ticket online, come early and tell the host you are on your own.
+    active: true
+  - id: copenhagen-kanalhuset-dinner
+    title: Long-table supper at Kanalhuset
+    type: dinner
+    venue: Kanalhuset, Overgaden Oven Vandet, Christianshavn
+    lat: 55.6744
+    lon: 12.5950
+    rrule: FREQ=DAILY
+    startDate: 2026-01-05
+    startLocal: 19:00
+    durationMin: 105
+    expectations: Neighbours and hotel guests gather in the bar and go in together to share the dish of the day. Reserve a seat, and say then if you are vegetarian.
+    active: true

@@ -36,7 +36,7 @@ places:
     costLevel: 1
     costNote: No card is needed to walk in, and the top-floor café charges student prices.
     durationMin: 75
-    hours: Mon 14:00-22:00; Tue-Sat 09:00-22:00
+    hours: Mon 14:00-19:00; Tue 09:00-20:00; Wed-Fri 09:00-22:00; Sat 10:00-22:00
     bestTime: Dusk, when the cathedral dome is lit and desks on the loggia come free.
     whyAlone: The top loggia of this former convent looks straight at Brunelleschi's dome, and everyone around you is bent over a book of their own.
     safetyNote: Anyone can wander in from the street, so take your laptop with you when you fetch a coffee.
@@ -69,7 +69,7 @@ places:
     costLevel: 2
     costNote: A Negroni here costs clearly less than one on the cathedral side of the river.
     durationMin: 90
-    hours: Daily 09:00-01:00
+    hours: Daily 17:30-01:00
     bestTime: From 19:00 on a warm evening, when the whole square is out for aperitivo.
     whyAlone: Hat blocks and chisels still line this old woodcarver's shop, and the crowd at its door blurs into the square's, where students and Oltrarno locals mix freely.
     safetyNote: Late at weekends the square draws dealers and the odd scuffle; Via Maggio is the better-lit way to the bridge.
@@ -136,7 +136,7 @@ places:
     costLevel: 3
     costNote: Crostini and cheeses are small and add up to the price of a full dinner.
     durationMin: 70
-    hours: Daily 12:30-23:00
+    hours: Daily 17:30-23:00
     bestTime: Around 18:00, before people waiting for the restaurant next door take the stools.
     whyAlone: A stool by the meat slicer in this tiny brick vault gets you supper a plate at a time, with Tuscan wines by the glass.
     safetyNote: Drinkers overflow onto a very thin pavement with taxis passing at arm's length.

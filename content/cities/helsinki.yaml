@@ -45,9 +45,9 @@ places:
     name: Sompasauna
     categoryId: baths
     interestIds: [bathhouses, swimming]
-    lat: 60.1808
-    lon: 24.9990
-    address: Mustikkamaa
+    lat: 60.1797
+    lon: 24.9972
+    address: South shore of Mustikkamaa, east of the beach
     soloScore: 58
     socialScore: 86
     costLevel: 1
@@ -62,14 +62,14 @@ places:
     categoryId: bars
     interestIds: [local-bars, live-music]
     lat: 60.1659
-    lon: 24.9436
+    lon: 24.9442
     address: Erottajankatu 15
     soloScore: 44
     socialScore: 78
     costLevel: 2
     costNote: Singing costs nothing, but expect a cloakroom fee at weekends.
     durationMin: 120
-    hours: Daily 18:00-03:00
+    hours: Daily 20:00-04:00
     bestTime: Before 22:00, while the wait for the microphone is a few songs long.
     whyAlone: Finns who would not meet your eye on the tram sing mournful tangos here, and a foreigner who takes a turn is cheered and adopted.
     safetyNote: Drinking gets heavy after midnight; take your glass with you when you go up to sing.
@@ -158,3 +158,29 @@ places:
     safetyNote: Check for ticks afterwards, and never step off the boards onto the bay's thin ice.
     activityId: hiking
     difficulty: 1
+
+meetups:
+  - id: helsinki-tokoinranta-parkrun
+    title: Tokoinranta parkrun
+    type: run
+    venue: Tokoinranta park, on the shore path near Hakaniemi
+    lat: 60.1803
+    lon: 24.9432
+    rrule: FREQ=WEEKLY;BYDAY=SA
+    startDate: 2026-01-03
+    startLocal: 09:30
+    durationMin: 75
+    expectations: An out-and-back 5 km round Töölönlahti bay at any pace, with a briefing in English. The slopes of the railway bridge are slippery in frost.
+    active: true
+  - id: helsinki-sello-language-cafe
+    title: Finnish language café
+    type: language
+    venue: Sello Library, by Leppävaara station in Espoo
+    lat: 60.2174
+    lon: 24.8098
+    rrule: FREQ=WEEKLY;BYDAY=MO,TH;BYMONTH=1,2,3,4,5,9,10,11
+    startDate: 2026-01-12
+    startLocal: 17:00
+    durationMin: 90
+    expectations: Small groups practise Finnish over tea with volunteers, and you can come knowing none. Confirm the day on the Helmet library calendar before taking the train out.
+    active: true

@@ -19,7 +19,7 @@ places:
     costLevel: 1
     costNote: The handful of pizzas on the menu all cost about as little as a sandwich further north.
     durationMin: 75
-    hours: Daily 11:00-23:00
+    hours: Daily 11:00-22:30
     bestTime: At opening, when the numbered tickets move in minutes instead of hours.
     whyAlone: A pizza is one person's portion here, and single diners are used to fill spare chairs at the marble tables.
     safetyNote: Forcella's lanes are best skipped late; Corso Umberto, a few steps away, leads to Duomo metro.
@@ -59,7 +59,7 @@ places:
     name: Gallerie d'Italia
     categoryId: art
     interestIds: [galleries, museums]
-    lat: 40.8411
+    lat: 40.8404
     lon: 14.2488
     address: Via Toledo 177
     soloScore: 91
@@ -67,7 +67,7 @@ places:
     costLevel: 2
     costNote: One moderate ticket covers the paintings, the Greek vases and the current show.
     durationMin: 80
-    hours: Tue-Fri 10:00-19:00; Sat,Sun 10:00-20:00
+    hours: Tue-Fri 10:00-18:00; Sat,Sun 10:00-20:00
     bestTime: Mid-afternoon, when the noise of Via Toledo has worn you down.
     whyAlone: Caravaggio's last painting hangs upstairs in a hushed former bank headquarters, where you can have minutes in front of it undisturbed.
     safetyNote: You step out into the thickest shopping crowd in town, so put your wallet away while still in the lobby.

@@ -28,8 +28,8 @@ places:
     localName: Oslo Badstuforening Sukkerbiten
     categoryId: baths
     interestIds: [bathhouses, swimming]
-    lat: 59.9046
-    lon: 10.7530
+    lat: 59.9050
+    lon: 10.7526
     address: Nylandsveien 28
     soloScore: 62
     socialScore: 79
@@ -44,7 +44,7 @@ places:
     name: The Good Knight
     categoryId: bars
     interestIds: [local-bars, games]
-    lat: 59.9157
+    lat: 59.9162
     lon: 10.7510
     address: Badstugata
     soloScore: 56
@@ -52,7 +52,7 @@ places:
     costLevel: 2
     costNote: Boards and clocks come with the price of a drink.
     durationMin: 120
-    hours: Tue-Sat 16:00-24:00
+    hours: Mon-Thu 15:00-00:30; Fri 15:00-02:30; Sat 13:00-02:30
     bestTime: A midweek evening, when casual players outnumber the parties.
     whyAlone: Chessboards are built into the tables of this pub, and sitting behind one with the pieces set up is understood as an invitation.
     safetyNote: Go back by Torggata, as the corner of Storgata and Brugata has an open drug scene.
@@ -85,7 +85,7 @@ places:
     costLevel: 3
     costNote: Stall dishes undercut restaurants, but wine by the glass soon closes the gap.
     durationMin: 60
-    hours: Tue-Sat 10:00-20:00; Sun 11:00-18:00
+    hours: Tue-Sat 11:00-20:00; Sun 11:00-18:00
     bestTime: A late weekday lunch, when the cheesemongers have time to offer tastes.
     whyAlone: Counters in this former iron foundry let you try brown cheese, reindeer sausage and fish soup in amounts that suit one.
     safetyNote: Damstredet, the pretty way back to town, is steep cobble and glazes over in frost.
@@ -124,8 +124,8 @@ places:
     name: Vettakollen
     categoryId: sport
     interestIds: [hiking, viewpoints]
-    lat: 59.9717
-    lon: 10.6993
+    lat: 59.9600
+    lon: 10.6954
     address: Trail from Vettakollen metro station, by Skådalsveien
     soloScore: 86
     socialScore: 26
@@ -154,3 +154,29 @@ places:
     bestTime: A June weekday morning, before the picnic crowds land.
     whyAlone: Minutes from City Hall you can have the ruins of a Cistercian abbey to yourself, on an island too small to get lost on.
     safetyNote: Winter sailings are sparse, so photograph the return timetable at the pier.
+
+meetups:
+  - id: oslo-toyen-parkrun
+    title: Tøyen parkrun
+    type: run
+    venue: Tøyenparken, below the Tøyenbadet pool
+    lat: 59.9184
+    lon: 10.7777
+    rrule: FREQ=WEEKLY;BYDAY=SA
+    startDate: 2026-01-03
+    startLocal: 09:30
+    durationMin: 75
+    expectations: Norway's first parkrun is a hilly 5 km in laps, and walkers are welcome. Wear grips in winter and follow the others to coffee at the finish.
+    active: true
+  - id: oslo-roa-language-cafe
+    title: Norwegian language café
+    type: language
+    venue: Deichman Røa library, by Røa metro station
+    lat: 59.9468
+    lon: 10.6440
+    rrule: FREQ=WEEKLY;BYDAY=TU;BYMONTH=1,2,3,4,5,9,10,11
+    startDate: 2026-01-13
+    startLocal: 16:30
+    durationMin: 120
+    expectations: Volunteers host tables sorted by level, with coffee and biscuits at the break. Most who come have recently moved to Norway. Look at Deichman's calendar around school holidays.
+    active: true

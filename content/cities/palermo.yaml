@@ -11,8 +11,8 @@ places:
     name: Taverna Azzurra
     categoryId: bars
     interestIds: [local-bars, wine]
-    lat: 38.1180
-    lon: 13.3638
+    lat: 38.1176
+    lon: 13.3635
     address: Via Maccherronai 15
     soloScore: 47
     socialScore: 84
@@ -27,8 +27,8 @@ places:
     name: Moltivolti
     categoryId: food
     interestIds: [shared-tables, cafes, plant-based]
-    lat: 38.1114
-    lon: 13.3595
+    lat: 38.1129
+    lon: 13.3594
     address: Via Giuseppe Mario Puglia 21
     soloScore: 76
     socialScore: 68
@@ -85,7 +85,7 @@ places:
     costLevel: 2
     costNote: The regional museum ticket is waived on the first Sunday of the month.
     durationMin: 80
-    hours: Tue-Sat 09:00-19:00; Sun 09:00-13:30
+    hours: Tue-Sat 09:00-18:30; Sun 09:00-13:00
     bestTime: A weekday afternoon, when attendants may outnumber visitors.
     whyAlone: Antonello's Annunciate Virgin is set at an angle to meet one person's eye, and the huge Triumph of Death can be studied again from a balcony.
     safetyNote: Via Alloro has no pavement to speak of; step into a doorway when a car comes.

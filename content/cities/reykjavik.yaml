@@ -75,22 +75,22 @@ places:
     bestTime: An evening with a quiz, karaoke or a drawing session on the board.
     whyAlone: This fourth-floor hostel bar is where lone travellers compare road conditions and find people to split a hire car, with locals sharing the roof terrace.
     safetyNote: Before accepting a lift from someone you meet, tell a friend the route and check the road forecast.
-  - id: reykjavik-tin-can-factory
-    name: The Tin Can Factory
-    localName: Dósaverksmiðjan
-    categoryId: markets
-    interestIds: [workshops, cooking, shared-tables]
-    lat: 64.1462
-    lon: -21.9120
-    address: Borgartún 1
-    soloScore: 57
-    socialScore: 88
-    costLevel: 4
-    costNote: The fee is high but takes the place of both a tour and a dinner.
-    durationMin: 180
-    bestTime: Your first evening, so the place names make sense afterwards; booking is essential.
-    whyAlone: A language school sits a small group down to stumble through Icelandic sounds together, then share lamb soup and flip pancakes.
-    safetyNote: Tastings include fermented shark, dairy and rye, so send any allergies ahead.
+  - id: reykjavik-kaffibarinn
+    name: Kaffibarinn
+    categoryId: bars
+    interestIds: [local-bars, clubs]
+    lat: 64.1459
+    lon: -21.9315
+    address: Bergstaðastræti 1
+    soloScore: 52
+    socialScore: 77
+    costLevel: 3
+    costNote: Drinks climb steeply once the afternoon offers end, which is why locals arrive late.
+    durationMin: 100
+    hours: Mon-Thu,Sun 15:00-01:00; Fri,Sat 15:00-04:30
+    bestTime: About ten on a Thursday, after the DJ starts and before there is a queue.
+    whyAlone: The little corrugated-iron house with the London Underground sign has too few tables to go round, so musicians and visitors share candles and talk.
+    safetyNote: The weekend crush is intense and coats vanish in it, a serious loss on an Icelandic night.
   - id: reykjavik-einar-jonsson-museum
     name: Einar Jónsson Museum
     localName: Listasafn Einars Jónssonar
@@ -160,3 +160,17 @@ places:
     safetyNote: Turn round at Steinn, and stay off in snow, when avalanches have killed walkers here.
     activityId: hiking
     difficulty: 2
+
+meetups:
+  - id: reykjavik-tuesday-chess
+    title: Tuesday rapid chess
+    type: games
+    venue: Taflfélag Reykjavíkur (Reykjavík Chess Club), Faxafen 12
+    lat: 64.1287
+    lon: -21.8660
+    rrule: FREQ=WEEKLY;BYDAY=TU;BYMONTH=1,2,3,4,5,9,10,11,12
+    startDate: 2026-01-06
+    startLocal: 19:30
+    durationMin: 180
+    expectations: A few rated rapid rounds at a club founded in 1900, open to anyone for a small fee. Arrive early to be entered, as clocks start on time. There is no play in Christmas week.
+    active: true

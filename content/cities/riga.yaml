@@ -59,22 +59,22 @@ places:
     bestTime: Saturday before eleven, beginning in the fish pavilion.
     whyAlone: Under the roofs of old Zeppelin hangars, the sauerkraut sellers hold out forkfuls to anyone who slows down, and lunch assembles itself.
     safetyNote: Pickpockets use the tunnels to the bus station, and the district behind is bleak after closing.
-  - id: riga-pelmeni-xl
-    name: Pelmeņi XL
+  - id: riga-lido-vermanitis
+    name: Lido Vērmanītis
     categoryId: food
-    interestIds: [local-classics, noodles]
-    lat: 56.9486
-    lon: 24.1088
-    address: Kaļķu iela 7
+    interestIds: [local-classics]
+    lat: 56.9528
+    lon: 24.1199
+    address: Elizabetes iela 65
     soloScore: 86
     socialScore: 17
     costLevel: 1
-    costNote: Your bowl is weighed at the till, sour cream and all.
-    durationMin: 25
-    hours: Daily 11:00-22:00
-    bestTime: Ordinary mealtimes, when the vats are refilled most often.
-    whyAlone: You ladle a few dumplings from each vat yourself and take a stool, with no waiter, menu or Latvian needed.
-    safetyNote: Fillings are only briefly labelled and ladles get swapped, which matters if you have an allergy.
+    costNote: Each item on the tray is rung up separately, down to the sauce.
+    durationMin: 35
+    hours: Daily 11:00-21:00
+    bestTime: Just after the office lunch rush, while the pans are still being refilled.
+    whyAlone: In this mock-farmhouse canteen you point at cold beetroot soup and dill potatoes, then carry your tray to a nook, with no waiter or Latvian needed.
+    safetyNote: Dishes are only briefly labelled and sit side by side, which matters if you have an allergy.
   - id: riga-national-library
     name: National Library of Latvia
     localName: Latvijas Nacionālā bibliotēka
@@ -146,15 +146,15 @@ places:
     name: Labietis
     categoryId: bars
     interestIds: [beer]
-    lat: 56.9628
-    lon: 24.1320
+    lat: 56.9653
+    lon: 24.1304
     address: Aristida Briāna iela 9a
     soloScore: 71
     socialScore: 64
     costLevel: 2
     costNote: Small glasses make it affordable to work along the colour-coded taps.
     durationMin: 75
-    hours: Daily 16:00-23:00
+    hours: Mon 16:00-22:00; Tue-Sun 15:00-23:00
     bestTime: Early on a weeknight, when the bar staff can talk you through the herbs.
     whyAlone: The brewery flavours its beer with yarrow, juniper and meadowsweet, so everyone at the counter is guessing and comparing.
     safetyNote: It lies at the back of a rough-surfaced factory yard; trams run on Miera iela close by.

@@ -9,10 +9,11 @@ tier: wanderer
 places:
   - id: rome-suppli-roma
     name: Supplì Roma
+    localName: I Supplì
     categoryId: food
     interestIds: [street-food, local-classics]
-    lat: 41.8880
-    lon: 12.4713
+    lat: 41.8882
+    lon: 12.4710
     address: Via di San Francesco a Ripa 137
     soloScore: 88
     socialScore: 31
@@ -21,7 +22,7 @@ places:
     durationMin: 20
     hours: Mon-Sat 10:00-21:00
     bestTime: Around noon, when batches leave the fryer faster than they can cool.
-    whyAlone: There are no tables to ask for. You point at a supplì and a strip of marinara, then eat on the Trastevere pavement like everyone else.
+    whyAlone: You point at a supplì and a strip of marinara in this seatless fry shop, then eat on the Trastevere pavement like everyone else.
     safetyNote: The queue spills into a lane used by scooters and vans, so eat with your back to the wall.
   - id: rome-centrale-montemartini
     name: Centrale Montemartini
@@ -67,7 +68,7 @@ places:
     costLevel: 1
     costNote: Pay at the till first for some of the cheapest bottled beer in central Rome.
     durationMin: 60
-    hours: Mon-Sat 06:00-02:00
+    hours: Daily 06:30-01:30
     bestTime: Early evening, as the card players hand the terrace over to the students.
     whyAlone: Chairs are too scarce for anyone to keep a table private, so pensioners, painters and students sit wherever one comes free and talk across it.
     safetyNote: Pickpockets work the standing crowd in the square at night, so keep your phone off the table.

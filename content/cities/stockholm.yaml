@@ -51,7 +51,7 @@ places:
     costLevel: 2
     costNote: Some evenings have a door charge, but the afternoon jam usually does not.
     durationMin: 120
-    hours: Tue-Fri,Sun 17:00-24:00; Sat 14:00-01:00
+    hours: Tue-Fri 17:00-01:00; Sat 14:00-01:00
     bestTime: Saturday afternoon for the blues jam.
     whyAlone: Junk from its pawnshop days hangs from the ceiling, and the audience stands so near the band that regulars talk to you between numbers.
     safetyNote: Old Town cobbles ice over in winter; Gamla stan metro is four minutes away on the level.
@@ -67,7 +67,7 @@ places:
     costLevel: 2
     costNote: Pints are at ordinary Stockholm prices and you pay as you go.
     durationMin: 100
-    hours: Daily 14:00-24:00
+    hours: Mon-Sat 12:00-01:00; Sun 12:00-24:00
     bestTime: Quiz night or a big match, when small teams welcome another head.
     whyAlone: Swedes seldom chat to strangers in bars, but this cramped Irish pub over medieval vaults is where the city's newcomers go to do just that.
     safetyNote: The cellar stairs are steep, the arches low and the phone signal weak down there.
@@ -156,3 +156,17 @@ places:
     safetyNote: Ferries cross Riddarfjärden quickly, so hug the shore and tell the staff your route.
     activityId: paddling
     difficulty: 2
+
+meetups:
+  - id: stockholm-haga-parkrun
+    title: Haga parkrun
+    type: run
+    venue: Tingshusslätten, the first lawn past the car park at the south end of Hagaparken
+    lat: 59.3549
+    lon: 18.0390
+    rrule: FREQ=WEEKLY;BYDAY=SA
+    startDate: 2026-01-03
+    startLocal: 09:30
+    durationMin: 75
+    expectations: Two rolling laps of the royal park make 5 km, run or walked, with fika afterwards. Register once with parkrun if you want a time.
+    active: true

@@ -19,7 +19,7 @@ places:
     costLevel: 1
     costNote: Elk soup and a pie cost far less than anything else on the square.
     durationMin: 35
-    hours: Daily 11:00-22:00
+    hours: Daily 11:00-23:00
     bestTime: After six, when the day trippers have gone for the Helsinki boat.
     whyAlone: In a candlelit corner of the Town Hall you drink soup from the bowl and spear gherkins from a barrel, and being scolded by the innkeeper unites the benches.
     safetyNote: It is truly dark inside, with uneven flagstones and open flames at sleeve height.
@@ -27,15 +27,15 @@ places:
     name: Valli Baar
     categoryId: bars
     interestIds: [local-bars, local-spirits]
-    lat: 59.4351
-    lon: 24.7470
+    lat: 59.4349
+    lon: 24.7457
     address: Müürivahe 14
     soloScore: 64
     socialScore: 82
     costLevel: 1
     costNote: Prices are set for its pensioner regulars, the house shot included.
     durationMin: 50
-    hours: Daily 12:00-23:00
+    hours: Daily 12:00-24:00
     bestTime: An evening when the accordion comes out.
     whyAlone: Everyone faces everyone round a Soviet-era horseshoe counter, and ordering the peppery millimallikas shot gets you the regulars' full attention.
     safetyNote: That shot is tequila and sambuca, and people will buy you more; decide your limit first.
@@ -72,23 +72,6 @@ places:
     bestTime: November, when the Black Nights festival brings English subtitles.
     whyAlone: Behind a Stalinist colonnade is an art-house cinema that never dubs its films and whose audience comes to watch, not to snack.
     safetyNote: Suur-Karja, one street over, is where stag parties fight at night; leave towards Freedom Square.
-  - id: tallinn-kalma-saun
-    name: Kalma Sauna
-    localName: Kalma Saun
-    categoryId: baths
-    interestIds: [bathhouses]
-    lat: 59.4445
-    lon: 24.7375
-    address: Vana-Kalamaja 9a
-    soloScore: 84
-    socialScore: 46
-    costLevel: 2
-    costNote: The public side is inexpensive, with leafy whisks sold at the desk.
-    durationMin: 100
-    hours: Daily 11:00-22:00
-    bestTime: A weekday afternoon, among the retired regulars.
-    whyAlone: Kalamaja has washed here since 1928, men and women apart, and a newcomer holding a birch whisk wrongly will be shown how without many words.
-    safetyNote: Regulars like the steam brutal; wear a felt hat and bring sandals for the wet tiles.
   - id: tallinn-kumu
     name: Kumu Art Museum
     localName: Kumu kunstimuuseum
@@ -154,7 +137,7 @@ places:
     costLevel: 3
     costNote: The exhibitions are priced as a treat, but the murals all round Telliskivi are a bonus.
     durationMin: 90
-    hours: Daily 10:00-21:00
+    hours: Mon,Tue 10:00-21:00; Wed-Sat 10:00-22:00; Sun 10:00-18:00
     bestTime: Towards sunset, going up to the roof for the Old Town spires afterwards.
     whyAlone: A few spotlit photography shows in a red-brick railway works fill the hours after other museums shut, with a café where people sit alone over laptops.
     safetyNote: Use the marked crossings over the tracks between Telliskivi and the Old Town.

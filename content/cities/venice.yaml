@@ -11,8 +11,8 @@ places:
     name: Paradiso Perduto
     categoryId: food
     interestIds: [shared-tables, seafood, live-music]
-    lat: 45.4443
-    lon: 12.3329
+    lat: 45.4446
+    lon: 12.3321
     address: Fondamenta della Misericordia, Cannaregio 2540
     soloScore: 52
     socialScore: 79
@@ -27,8 +27,8 @@ places:
     name: Al Mercà
     categoryId: bars
     interestIds: [local-bars, wine]
-    lat: 45.4394
-    lon: 12.3349
+    lat: 45.4390
+    lon: 12.3350
     address: Campo Bella Vienna, San Polo 213
     soloScore: 59
     socialScore: 76
@@ -77,8 +77,8 @@ places:
     localName: Cimitero di San Michele
     categoryId: history
     interestIds: [quiet-places, memorials, boats]
-    lat: 45.4473
-    lon: 12.3468
+    lat: 45.4485
+    lon: 12.3466
     address: Isola di San Michele
     soloScore: 95
     socialScore: 4

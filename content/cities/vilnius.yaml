@@ -12,7 +12,7 @@ places:
     categoryId: food
     interestIds: [local-classics, beer, shared-tables]
     lat: 54.6779
-    lon: 25.2815
+    lon: 25.2825
     address: Šv. Mikalojaus gatvė 15
     soloScore: 68
     socialScore: 63
@@ -35,7 +35,7 @@ places:
     costLevel: 1
     costNote: Small-brewery pints and smoked cheese are priced for the neighbours.
     durationMin: 70
-    hours: Daily 16:00-23:00
+    hours: Mon 17:00-22:00; Tue-Sun 15:00-22:00
     bestTime: Any mild evening, or 1 April when Užupis celebrates its independence.
     whyAlone: Užupis's local is one tiny room near the angel statue, where artists, their dogs and visitors stand too close not to be introduced.
     safetyNote: Return by the street bridge, because the Vilnia's banks are unlit and unfenced.
@@ -52,7 +52,7 @@ places:
     costLevel: 2
     costNote: Hot dogs and simple cocktails keep a whole evening affordable.
     durationMin: 100
-    hours: Daily 17:00-02:00
+    hours: Mon,Tue,Sun 13:00-24:00; Wed-Sat 13:00-02:00
     bestTime: Thursday about nine, lively but short of the weekend crush.
     whyAlone: A young, English-speaking crowd drifts between the bar and the courtyard all night, so nobody can tell who arrived with whom.
     safetyNote: The streets towards the railway station get seedy late; the Town Hall direction stays busier.
@@ -78,8 +78,8 @@ places:
     localName: Skalvijos kino centras
     categoryId: music
     interestIds: [cinema]
-    lat: 54.6910
-    lon: 25.2783
+    lat: 54.6908
+    lon: 25.2772
     address: A. Goštauto gatvė 2
     soloScore: 93
     socialScore: 16
@@ -111,14 +111,14 @@ places:
     categoryId: coffee
     interestIds: [bookshops, cafes, tea]
     lat: 54.6815
-    lon: 25.2838
+    lon: 25.2849
     address: Šv. Ignoto gatvė 16
     soloScore: 92
     socialScore: 31
     costLevel: 1
     costNote: A used English paperback costs about the same as a pot of tea.
     durationMin: 50
-    hours: Daily 12:00-18:00
+    hours: Daily 12:00-20:00
     bestTime: A rainy afternoon when you have just finished your last book.
     whyAlone: This second-hand bookshop tucks single armchairs between its shelves and lets you read half a novel before deciding.
     safetyNote: Cars squeeze round the blind corner outside, where the pavement almost disappears.
