@@ -1,0 +1,70 @@
+import { tint } from '../constants/palettes.js';
+import { RADIUS, SIZE, SPACE } from '../constants/scales.js';
+import { themed } from '../hooks/theme.js';
+import { AppText } from './AppText.js';
+import { Card } from './Card.js';
+import { Icon } from './Icon.js';
+import { Inline, Stack } from './Layout.js';
+import { Tappable } from './Tappable.js';
+
+/** An answer as a chip. A `locked` one still takes a tap, so that it can say what unlocks it. */
+export function Choice({ label, icon, hue, on, locked, role = 'checkbox', onPress }) {
+  const styles = useStyles();
+  const [mark, tone] = locked ? ['lock', 'paid'] : on ? ['check', 'accent'] : [icon, hue];
+  return (
+    <Tappable
+      role={role}
+      aria-checked={on}
+      label={locked ? `${label}, locked, needs Insider` : label}
+      onPress={onPress}
+      style={[styles.choice, on && styles.on]}
+    >
+      {mark && <Icon name={mark} size={17} tone={tone} />}
+      <AppText tone={locked ? 'muted' : 'text'} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+/** One of a few answers, with a line of explanation. */
+export function ChoiceCard({ label, detail, lead, on, onPress }) {
+  const styles = useStyles();
+  return (
+    <Card
+      role="radio"
+      aria-checked={on}
+      label={`${label}. ${detail}`}
+      onPress={onPress}
+      style={on && styles.on}
+    >
+      <Inline gap="md">
+        {lead}
+        <Stack gap="xxs" fill>
+          <AppText variant="title">{label}</AppText>
+          <AppText variant="meta" tone="soft">
+            {detail}
+          </AppText>
+        </Stack>
+        <Icon name={on ? 'check-circle' : 'circle-outline'} size={22} tone={on ? 'accent' : 'outline'} />
+      </Inline>
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  choice: {
+    minHeight: SIZE.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.md + 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  label: { flexShrink: 1 },
+  on: { borderColor: palette.accent, backgroundColor: tint(palette.accent, 0.12) },
+}));

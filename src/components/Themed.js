@@ -1,0 +1,43 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PALETTES } from '../constants/palettes.js';
+import { FONTS } from '../constants/scales.js';
+import { PaletteContext } from '../hooks/theme.js';
+
+function paperTheme(palette) {
+  const [base, inverse] = palette.isDark ? [MD3DarkTheme, PALETTES.light] : [MD3LightTheme, PALETTES.dark];
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: palette.accent,
+      onPrimary: palette.onAccent,
+      background: palette.page,
+      surface: palette.card,
+      onSurface: palette.text,
+      onSurfaceVariant: palette.muted,
+      outline: palette.outline,
+      error: palette.danger,
+      backdrop: palette.scrim,
+      inverseSurface: inverse.raised,
+      inverseOnSurface: inverse.text,
+      inversePrimary: inverse.accent,
+    },
+  };
+}
+
+/** `appearance` is `dark`, `light` or `system`. */
+export function Themed({ appearance, children }) {
+  const system = useColorScheme();
+  const palette = PALETTES[appearance] ?? PALETTES[system] ?? PALETTES.dark;
+  const theme = useMemo(() => paperTheme(palette), [palette]);
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+      <PaperProvider theme={theme}>{children}</PaperProvider>
+    </PaletteContext>
+  );
+}

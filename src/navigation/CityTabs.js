@@ -1,0 +1,53 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
+import { CrashBoundary } from '../components/CrashBoundary.js';
+import { Page } from '../components/Page.js';
+import { TabDock } from '../components/TabDock.js';
+import { ROUTES } from '../constants/routes.js';
+import { EssentialsScreen } from '../screens/EssentialsScreen.js';
+import { MapScreen } from '../screens/MapScreen.js';
+import { MeetupsScreen } from '../screens/MeetupsScreen.js';
+import { CityBar } from '../screens/sections/CityBar.js';
+import { CityGate } from '../screens/sections/gates.js';
+import { ShortlistScreen } from '../screens/ShortlistScreen.js';
+import { selectCityId } from '../store/preferences.js';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = [
+  { name: ROUTES.shortlist, icon: 'view-agenda', screen: () => ShortlistScreen },
+  { name: ROUTES.map, icon: 'map', screen: () => MapScreen },
+  { name: ROUTES.meetups, icon: 'account-group', screen: () => MeetupsScreen },
+  { name: ROUTES.essentials, icon: 'shield-cross', screen: () => EssentialsScreen },
+];
+
+function renderDock({ state, navigation }) {
+  function select(index) {
+    const { key, name } = state.routes[index];
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return <TabDock tabs={TABS} index={state.index} onSelect={select} />;
+}
+
+export function CityTabs() {
+  const cityId = useSelector(selectCityId);
+
+  // A boundary a tab, so that the emergency numbers stay in reach whatever else breaks.
+  const frameTab = ({ navigation, children }) => (
+    <CrashBoundary onLeave={() => navigation.navigate(ROUTES.cities)}>
+      <CityGate cityId={cityId}>{children}</CityGate>
+    </CrashBoundary>
+  );
+
+  return (
+    <Page>
+      <CityBar />
+      <Tabs.Navigator tabBar={renderDock} screenLayout={frameTab} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name, screen }) => (
+          <Tabs.Screen key={name} name={name} getComponent={screen} />
+        ))}
+      </Tabs.Navigator>
+    </Page>
+  );
+}

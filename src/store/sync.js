@@ -1,0 +1,84 @@
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
+import { describeFailure, UNREACHABLE } from '../utils/failures.js';
+import { plural } from '../utils/text.js';
+import { selectIsSignedIn, selectNeedsSignIn, selectOwner, selectUser, signedOut } from './account.js';
+import { selectProfile, selectUnsynced } from './records.js';
+import { selectOnline, toastShown } from './session.js';
+
+/** Its payload is how many milliseconds to wait first. A later request replaces one that still waits. */
+export const syncRequested = createAction('sync/requested');
+
+const initialState = { running: 0, failures: 0, error: null, passes: 0 };
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncStarted(state) {
+      state.running += 1;
+    },
+    syncEnded(state, { payload: { pulled, error } }) {
+      state.running -= 1;
+      state.passes += Number(pulled);
+      state.error = error;
+      state.failures = error ? state.failures + 1 : 0;
+    },
+    /** The user asked, so another failure is worth telling. */
+    syncRetried(state) {
+      state.failures = 0;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+});
+
+export const { syncEnded, syncRetried } = syncSlice.actions;
+
+export const selectSync = (state) => state.sync;
+
+/** Set while an account's profile may still be on its way, when the quiz would overwrite it. */
+export const selectProfileWait = createSelector(
+  [selectUser, selectProfile, selectSync, selectOnline],
+  (user, profile, sync, online) =>
+    user && !profile && !sync.passes ? { error: !online || sync.error ? UNREACHABLE : null } : null,
+);
+
+export function selectSyncStatus(state) {
+  const waiting = selectUnsynced(state) && `${plural(selectUnsynced(state), 'change')} waiting`;
+  if (!selectUser(state)) return 'On this phone only';
+  if (selectNeedsSignIn(state)) return 'Paused until you sign in';
+  if (!selectOnline(state)) return waiting ? `Offline · ${waiting}` : 'Offline';
+  if (state.sync.running) return 'Syncing…';
+  if (state.sync.error) return waiting ? `Failed · ${waiting}` : 'Failed';
+  return waiting || (state.sync.passes ? 'Up to date' : 'Syncing…');
+}
+
+async function attempt(records, uid) {
+  try {
+    const result = await records.sync(uid);
+    const error = result?.refused
+      ? `The server refused ${plural(result.refused, 'change')}. Your copy is kept on this phone.`
+      : null;
+    return { pulled: Boolean(result), error };
+  } catch (error) {
+    const isLocal = error.code?.startsWith?.('storage/');
+    return {
+      pulled: false,
+      error: isLocal ? describeFailure(error) : 'Couldn’t sync. Your changes are kept on this phone.',
+    };
+  }
+}
+
+export const syncNow =
+  () =>
+  async (dispatch, getState, { records }) => {
+    if (!selectIsSignedIn(getState()) || !selectOnline(getState())) return;
+    const uid = selectOwner(getState());
+    dispatch(syncSlice.actions.syncStarted());
+    const outcome = await attempt(records, uid);
+    if (selectOwner(getState()) !== uid) return;
+    dispatch(syncEnded(outcome));
+    // One toast for a run of failures, and none for merely being offline.
+    if (selectSync(getState()).failures === 1 && selectOnline(getState()) && selectIsSignedIn(getState())) {
+      dispatch(toastShown(outcome.error, { label: 'Retry', action: syncRetried() }));
+    }
+  };

@@ -1,0 +1,130 @@
+// Geometry of the Nearby view. A `camera` is `{ east, north, scale }`: the metres from the map's centre
+// to the middle of the view, and metres a point. A `size` is `{ width, height }` in points.
+import { metresBetween, offsetFrom, WALK_RING_M } from './geo.js';
+
+export const PIN_RADIUS = 14;
+export const NAME_SIZE = 11;
+
+const MOST_PINS = 20;
+const LONGEST_NAME = 22;
+const SCALE_RANGE = [0.4, 400];
+const STEPS_M = [20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000];
+
+/** Metres from the centre that a map first shows: the walking ring, or else the nearer half of the places. */
+export function firstReach(centre, places, hasPosition) {
+  if (hasPosition) return WALK_RING_M * 1.12;
+  const distances = places.map((place) => metresBetween(centre, place)).sort((a, b) => a - b);
+  return Math.max(600, (distances[Math.floor(distances.length / 2)] ?? 0) * 1.15);
+}
+
+const clampScale = (scale) => Math.min(SCALE_RANGE[1], Math.max(SCALE_RANGE[0], scale));
+
+export const cameraFor = (reach, size) => ({
+  east: 0,
+  north: 0,
+  scale: clampScale((2 * reach) / Math.min(size.width, size.height)),
+});
+
+export const panned = ({ east, north, scale }, dx, dy) => ({
+  east: east - dx * scale,
+  north: north + dy * scale,
+  scale,
+});
+
+export const zoomed = (camera, factor) => ({ ...camera, scale: clampScale(camera.scale / factor) });
+
+export function cameraAround(centre, places, size) {
+  const offsets = places.map((place) => offsetFrom(centre, place));
+  const [across, up] = ['east', 'north'].map((axis) => {
+    const values = [0, ...offsets.map((offset) => offset[axis])];
+    const [least, most] = [Math.min(...values), Math.max(...values)];
+    return { middle: (least + most) / 2, span: most - least };
+  });
+  return {
+    east: across.middle,
+    north: up.middle,
+    scale: clampScale(1.5 * Math.max(across.span / size.width, up.span / size.height)),
+  };
+}
+
+export const project = ({ east, north }, camera, size) => ({
+  x: size.width / 2 + (east - camera.east) / camera.scale,
+  y: size.height / 2 - (north - camera.north) / camera.scale,
+});
+
+/** The round distance that the scale bar and the rings step by. */
+export const stepFor = ({ scale }) => STEPS_M.findLast((metres) => metres / scale <= 110) ?? STEPS_M[0];
+
+/** The distances from the centre whose rings cross the view. */
+export function ringsInView(camera, size) {
+  const step = stepFor(camera);
+  const away = Math.hypot(camera.east, camera.north);
+  const corner = Math.hypot(size.width, size.height) * 0.7 * camera.scale;
+  const first = Math.max(1, Math.ceil((away - corner) / step));
+  return Array.from(
+    { length: Math.floor((away + corner) / step) - first + 1 },
+    (_, at) => (first + at) * step,
+  );
+}
+
+export const boxAround = ({ x, y }, radius) => ({
+  left: x - radius,
+  top: y - radius,
+  right: x + radius,
+  bottom: y + radius,
+});
+const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+// SVG can't measure text before it draws it, so this errs on the wide side.
+const letterWidth = (letter) =>
+  /[ ijlftr.,'’I]/.test(letter)
+    ? 0.4
+    : /[mwMW…&\u2e80-\uffff]/.test(letter)
+      ? 1.05
+      : /[A-Z]/.test(letter)
+        ? 0.76
+        : 0.64;
+const nameWidth = (text) => [...text].reduce((sum, letter) => sum + letterWidth(letter) * NAME_SIZE, 0);
+
+function placeName({ place, x, y }, taken, size) {
+  const text =
+    place.name.length > LONGEST_NAME ? `${place.name.slice(0, LONGEST_NAME - 1).trim()}…` : place.name;
+  const [width, height, gap] = [nameWidth(text), NAME_SIZE + 5, PIN_RADIUS + 3];
+  const spots = [
+    { anchor: 'start', x: x + gap, left: x + gap, top: y - height / 2 },
+    { anchor: 'end', x: x - gap, left: x - gap - width, top: y - height / 2 },
+    { anchor: 'middle', x, left: x - width / 2, top: y + gap - 2 },
+    { anchor: 'middle', x, left: x - width / 2, top: y - gap - height + 2 },
+  ].map((spot) => ({ ...spot, text, right: spot.left + width, bottom: spot.top + height }));
+  const isInside = ({ left, top, right, bottom }) =>
+    left >= 2 && top >= 0 && right <= size.width - 2 && bottom <= size.height;
+  return spots.find((spot) => isInside(spot) && !taken.some((box) => overlap(box, spot)));
+}
+
+/**
+ * Lays out the places in view, given best first. The best get `pins`, with a `name` where one fits
+ * clear of the others and of the `reserved` boxes. The rest are `dots` until the user zooms in.
+ */
+export function layOutPlaces(places, { centre, camera, size, reserved }) {
+  const taken = [...reserved];
+  const [pins, dots] = [[], []];
+  for (const place of places) {
+    const spot = { place, ...project(offsetFrom(centre, place), camera, size) };
+    if (spot.x < 0 || spot.y < 0 || spot.x > size.width || spot.y > size.height) continue;
+    const box = boxAround(spot, PIN_RADIUS + 1);
+    const hasRoom = pins.length < MOST_PINS && !taken.some((other) => overlap(other, box));
+    (hasRoom ? pins : dots).push(spot);
+    if (hasRoom) taken.push(box);
+  }
+  for (const pin of pins) {
+    pin.name = placeName(pin, taken, size);
+    if (pin.name) taken.push(pin.name);
+  }
+  return { pins, dots };
+}
+
+/** The place nearest to a tap, if one is within a thumb of it. */
+export function placeAt(spots, tap) {
+  const away = (spot) => Math.hypot(spot.x - tap.x, spot.y - tap.y);
+  return spots.filter((spot) => away(spot) <= 24).sort((a, b) => away(a) - away(b))[0]?.place;
+}

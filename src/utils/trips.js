@@ -1,0 +1,48 @@
+import { formatDate } from './dates.js';
+
+const isUnderWay = (trip, today) => trip.startDate <= today && (!trip.endDate || today <= trip.endDate);
+
+/**
+ * The stored trips, newest first, plus one for each set of records whose trip is gone. Those were
+ * written on one phone while another deleted the trip, and must stay in sight.
+ */
+export function listTrips(tripsById, recordGroups, homeCurrency) {
+  const lostIds = new Set(
+    recordGroups.flatMap((byTrip) => [...byTrip.keys()]).filter((id) => !tripsById[id]),
+  );
+  const recovered = [...lostIds].map((id) => {
+    const records = recordGroups.flatMap((byTrip) => byTrip.get(id) ?? []);
+    const dates = records.map((record) => record.date).sort();
+    const currency = records.find((record) => record.homeCurrency)?.homeCurrency ?? homeCurrency;
+    return {
+      id,
+      name: 'Recovered trip',
+      cityIds: [],
+      startDate: dates[0],
+      endDate: dates.at(-1),
+      dailyLimit: null,
+      currency,
+    };
+  });
+  return [...Object.values(tripsById), ...recovered].sort(
+    (a, b) => b.startDate.localeCompare(a.startDate) || a.id.localeCompare(b.id),
+  );
+}
+
+/** Of trips sorted newest first: the one under way, or else the next to start, or else the last one. */
+export const currentTrip = (trips, today) =>
+  trips.find((trip) => isUnderWay(trip, today)) ??
+  trips.findLast((trip) => trip.startDate > today) ??
+  trips[0];
+
+export const readyMadeTrip = (city, today, currency) => ({
+  name: `${city?.name ?? 'My trip'}, ${formatDate(today, 'MMMM yyyy')}`,
+  cityIds: city ? [city.id] : [],
+  startDate: today,
+  endDate: null,
+  dailyLimit: null,
+  currency,
+});
+
+export const describeTripDates = ({ startDate, endDate }) =>
+  endDate ? `${formatDate(startDate)} – ${formatDate(endDate)}` : `From ${formatDate(startDate)}`;
