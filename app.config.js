@@ -69,7 +69,11 @@ export default withRoomyStorage({
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
   ],
   extra: {
-    firebase: { apiKey: process.env.FIREBASE_API_KEY, projectId: process.env.FIREBASE_PROJECT_ID, appId: process.env.FIREBASE_APP_ID },
+    firebase: {
+      apiKey: process.env.FIREBASE_API_KEY,
+      projectId: process.env.FIREBASE_PROJECT_ID,
+      appId: process.env.FIREBASE_APP_ID,
+    },
     hasMapsKey: Boolean(mapsKey),
   },
 });

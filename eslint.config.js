@@ -28,7 +28,7 @@ const NOT_IN_HERMES = [
 ].map((member) => ({ ...member, message: 'Hermes lacks it.' }));
 
 export default defineConfig([
-  { ignores: ['.cache/', '**/.expo/', '**/dist/', 'test-results/'] },
+  { ignores: ['.cache/', '**/.expo/', '**/dist/'] },
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },

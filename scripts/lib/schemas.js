@@ -1,5 +1,8 @@
 import * as yup from 'yup';
-import { parseRule } from '../../src/utils/recurrence.js';
+import { EMERGENCY_SERVICES, MEETUP_TYPES, REGIONS } from '../../src/constants/catalogue.js';
+import { CURRENCIES } from '../../src/constants/currencies.js';
+import { isKnownZone } from '../../src/utils/clock.js';
+import { parseRule } from '../../src/utils/recurrenceRule.js';
 import {
   date,
   degrees,
@@ -19,29 +22,12 @@ import {
 } from './fields.js';
 import { parseHours } from './hoursLine.js';
 
-const REGIONS = [
-  'europe',
-  'middle-east-caucasus',
-  'asia',
-  'africa',
-  'north-america',
-  'central-america-caribbean',
-  'south-america',
-  'oceania',
-];
-const SERVICES = ['general', 'police', 'ambulance', 'fire', 'tourist'];
-const CURRENCIES = Intl.supportedValuesOf('currency');
+const SERVICES = Object.keys(EMERGENCY_SERVICES);
 const NON_LATIN_LETTER = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
 
-function isTimeZone(timeZone) {
-  try {
-    return timeZone.includes('/') && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+const isTimeZone = (name) => name.includes('/') && isKnownZone(name);
 
-const currency = () => textThat('a currency code such as EUR', (code) => CURRENCIES.includes(code));
+const currency = () => textThat('a currency code such as EUR', (code) => Object.hasOwn(CURRENCIES, code));
 const phoneNumber = () => matching('one phone number', /^\+?\d[\d -]*\d$/);
 const order = () => integer(0, 999);
 const pin = { lat: degrees(90), lon: degrees(180) };
@@ -71,7 +57,7 @@ export const city = record({
   countryCode: matching('two capitals such as PT', /^[A-Z]{2}$/),
   countryName: text().optional(),
   currency: currency().optional(),
-  region: oneOf(REGIONS),
+  region: oneOf(Object.keys(REGIONS)),
   ...pin,
   timezone: textThat('a time zone such as Europe/Lisbon', isTimeZone),
   tier: oneOf(['free', 'wanderer']),
@@ -106,7 +92,7 @@ export const place = record({
 export const meetup = record({
   id: id(),
   title: text(),
-  type: oneOf(['language', 'run', 'games', 'dinner', 'other']),
+  type: oneOf(Object.keys(MEETUP_TYPES)),
   venue: text(),
   ...pin,
   rrule: parsedBy(parseRule),

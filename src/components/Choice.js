@@ -6,6 +6,7 @@ import { Card } from './Card.js';
 import { Icon } from './Icon.js';
 import { Inline, Stack } from './Layout.js';
 import { Tappable } from './Tappable.js';
+import { Tile } from './Tile.js';
 
 /** An answer as a chip. A `locked` one still takes a tap, so that it can say what unlocks it. */
 export function Choice({ label, icon, hue, on, locked, role = 'checkbox', onPress }) {
@@ -52,7 +53,37 @@ export function ChoiceCard({ label, detail, lead, on, onPress }) {
   );
 }
 
+/** An answer as half a row, for a grid. */
+export function ChoiceTile({ label, icon, hue, on, onPress }) {
+  const styles = useStyles();
+  return (
+    <Card
+      role="checkbox"
+      aria-checked={on}
+      label={label}
+      onPress={onPress}
+      style={[styles.tile, on && styles.on]}
+    >
+      <Tile icon={on ? 'check' : icon} hue={on ? 'accent' : hue} size={40} />
+      <AppText variant="label" style={styles.tileLabel}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
 const useStyles = themed((palette) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: 10,
+    paddingRight: SPACE.xs,
+  },
+  tileLabel: { flex: 1, minWidth: 72 },
   choice: {
     minHeight: SIZE.target,
     maxWidth: '100%',

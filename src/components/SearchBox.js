@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { FONTS, RADIUS, SIZE, SPACE } from '../constants/scales.js';
 import { themed, usePalette } from '../hooks/theme.js';
@@ -8,8 +9,9 @@ import { Inline } from './Layout.js';
 export function SearchBox({ label, value, onChange }) {
   const styles = useStyles();
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
   return (
-    <Inline gap="xxs" style={styles.box}>
+    <Inline gap="xxs" style={[styles.box, focused && styles.focused]}>
       <Icon name="magnify" tone="muted" />
       <TextInput
         role="searchbox"
@@ -19,6 +21,8 @@ export function SearchBox({ label, value, onChange }) {
         selectionColor={palette.accent}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
@@ -41,12 +45,14 @@ const useStyles = themed((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  focused: { borderColor: palette.accent },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: SIZE.target,
     paddingHorizontal: 6,
-    borderRadius: RADIUS.tile,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: FONTS.regular,
     fontSize: 16,
     color: palette.text,

@@ -18,7 +18,7 @@ const TABS = [
   { name: ROUTES.shortlist, icon: 'view-agenda', screen: () => ShortlistScreen },
   { name: ROUTES.map, icon: 'map', screen: () => MapScreen },
   { name: ROUTES.meetups, icon: 'account-group', screen: () => MeetupsScreen },
-  { name: ROUTES.essentials, icon: 'shield-cross', screen: () => EssentialsScreen },
+  { name: ROUTES.essentials, icon: 'information', screen: () => EssentialsScreen },
 ];
 
 function renderDock({ state, navigation }) {

@@ -45,7 +45,9 @@ export function MapScreen() {
   const places = useMemo(() => rows.map(({ place }) => place), [rows]);
   const selected = places.find(({ id }) => id === selectedId);
   const MapView = hasStreets && wantsStreets ? StreetMap : NearbyMap;
-  const buttons = [{ icon: 'map-legend', label: 'Legend', onPress: () => setLegendOpen(true) }];
+  const buttons = [
+    { icon: 'format-list-bulleted-type', label: 'Legend', onPress: () => setLegendOpen(true) },
+  ];
   if (hasStreets) {
     const other = wantsStreets
       ? { icon: 'radar', label: 'Show the Nearby view' }

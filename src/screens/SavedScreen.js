@@ -49,7 +49,7 @@ export function SavedScreen({ navigation }) {
         <BlankState
           drawing="bookmark"
           title="Nothing saved yet"
-          reason="Tap Save on a place to keep it here, signal or not."
+          reason="Tap Save on a place to keep it here."
           action={{ label: 'Find places', onPress: navigation.goBack }}
         />
       )}

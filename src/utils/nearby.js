@@ -116,8 +116,9 @@ export function layOutPlaces(places, { centre, camera, size, reserved }) {
     (hasRoom ? pins : dots).push(spot);
     if (hasRoom) taken.push(box);
   }
+  const dotBoxes = dots.map((dot) => boxAround(dot, 4));
   for (const pin of pins) {
-    pin.name = placeName(pin, taken, size);
+    pin.name = placeName(pin, [...taken, ...dotBoxes], size) ?? placeName(pin, taken, size);
     if (pin.name) taken.push(pin.name);
   }
   return { pins, dots };

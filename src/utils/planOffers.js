@@ -16,7 +16,7 @@ export function planUnlocks({ cities, categories, interests, activities }) {
     ],
     wanderer: [
       `${paid.length} more cities in ${plural(countries, 'country', 'countries')}`,
-      'Their maps, meetups and phrases, offline too',
+      'Each works offline once opened',
     ],
     insider: [
       `All ${interests.length} interests, for closer matches`,

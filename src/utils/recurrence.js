@@ -2,8 +2,6 @@ import { DAY_MIN, DAY_MS, MINUTE_MS } from '../constants/time.js';
 import { dateOfDay, dayOf, dayOfDate, instantAt, minutesOf, timeOf, wallClock, weekdayOf } from './clock.js';
 import { parseRule } from './recurrenceRule.js';
 
-export { parseRule };
-
 const FORTNIGHT_MIN = 14 * DAY_MIN;
 
 function calendarDay(day) {

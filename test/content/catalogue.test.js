@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkCatalogue } from '../../scripts/lib/checkCatalogue.js';
 import { formatProblem } from '../../scripts/lib/problems.js';
 import { rankPlaces } from '../../src/utils/match.js';

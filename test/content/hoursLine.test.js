@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatHours, parseHours } from '../../scripts/lib/hoursLine.js';
 
 const shift = (days, open, close) => ({ days, open, close });

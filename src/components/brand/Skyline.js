@@ -9,7 +9,7 @@ const STARS = [
   [112, 30],
   [160, 74],
   [204, 22],
-  [246, 104],
+  [316, 124],
   [352, 36],
   [372, 118],
   [44, 138],
@@ -54,7 +54,7 @@ export const Skyline = () => (
     {STARS.map(([cx, cy], at) => (
       <Circle key={cx} cx={cx} cy={cy} r={at % 3 ? 1 : 1.6} fill={NIGHT.text} opacity={0.7} />
     ))}
-    <Path d="M308 66a22 22 0 1 0 24 28 19 19 0 0 1-24-28z" fill={SKY.moon} />
+    <Path d="M274 62a22 22 0 1 0 24 28 19 19 0 0 1-24-28z" fill={SKY.moon} />
     <Path d={FAR} fill={SKY.far} />
     <Path d={NEAR} fill={SKY.near} />
     {WINDOWS.map(([x, y], at) => (

@@ -19,12 +19,7 @@ export function DateField({ control, name, label, placeholder, suggested }) {
       error={error?.message}
       onClear={placeholder && (() => onChange(null))}
       picker={(close) => (
-        <DatePicker
-          title={label}
-          value={value ?? suggested}
-          onPick={onChange}
-          onClose={close}
-        />
+        <DatePicker title={label} value={value ?? suggested} onPick={onChange} onClose={close} />
       )}
     />
   );

@@ -1,4 +1,4 @@
-import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 import { tint } from '../../constants/palettes.js';
 import { FONTS } from '../../constants/scales.js';
 import { usePalette } from '../../hooks/theme.js';
@@ -21,13 +21,28 @@ export function NearbyBackdrop({ origin, camera, size, hasPosition }) {
   const label = ringLabelBox(origin, camera);
   return (
     <>
+      <Defs>
+        <RadialGradient id="glow">
+          <Stop offset="0" stopColor={palette.blue} stopOpacity={0.2} />
+          <Stop offset="1" stopColor={palette.violet} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle {...around} r={size.width * 0.75} fill="url(#glow)" />
       <Path
         d={`M${origin.x} 0V${2 * size.height}M0 ${origin.y}H${size.width}`}
-        stroke={palette.border}
+        stroke={palette.outline}
+        strokeOpacity={0.5}
         strokeDasharray="2 5"
       />
       {ringsInView(camera, size).map((metres) => (
-        <Circle key={metres} {...around} r={metres / camera.scale} fill="none" stroke={palette.border} />
+        <Circle
+          key={metres}
+          {...around}
+          r={metres / camera.scale}
+          fill="none"
+          stroke={palette.outline}
+          strokeOpacity={0.4}
+        />
       ))}
       {hasPosition ? (
         <G testID="walking-ring">

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useBottomRoom } from '../../hooks/useBottomRoom.js';
 import { createSearch } from '../../utils/text.js';
 import { Button } from '../Button.js';
 import { Icon } from '../Icon.js';
@@ -26,7 +28,9 @@ export function PickSheet({
   onClose,
 }) {
   const [query, setQuery] = useState('');
+  const { aboveSystem } = useBottomRoom();
   const rows = search(options, query);
+  const isLong = options.length >= SEARCH_FROM;
 
   function pick(key) {
     onPick(key);
@@ -36,7 +40,7 @@ export function PickSheet({
   function renderOption({ item, index }) {
     const picked = pickedKeys.includes(item.key);
     return (
-      <GroupSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+      <GroupSlice key={item.key} isFirst={index === 0} isLast={index === rows.length - 1}>
         <Row
           role={several ? 'checkbox' : 'radio'}
           aria-checked={picked}
@@ -51,9 +55,16 @@ export function PickSheet({
   }
 
   return (
-    <Sheet tall title={title} onClose={onClose}>
-      {options.length >= SEARCH_FROM && <SearchBox label="Search" value={query} onChange={setQuery} />}
-      <List rows={rows} renderItem={renderOption} ListEmptyComponent={<Footnote>{emptyText}</Footnote>} />
+    <Sheet tall={isLong} title={title} onClose={onClose}>
+      {isLong && <SearchBox label="Search" value={query} onChange={setQuery} />}
+      {rows.length === 0 && <Footnote>{emptyText}</Footnote>}
+      {isLong ? (
+        <List rows={rows} topFor={query} renderItem={renderOption} />
+      ) : (
+        <ScrollView contentContainerStyle={{ paddingBottom: aboveSystem }}>
+          {rows.map((item, index) => renderOption({ item, index }))}
+        </ScrollView>
+      )}
       {action && (
         <Footer>
           <Button {...action} />

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { categoryLook } from '../../constants/palettes.js';
 import { SPACE } from '../../constants/scales.js';
-import { plural } from '../../utils/text.js';
+import { dotted } from '../../utils/text.js';
 import { Chip } from '../Chip.js';
 
 const TIMED_CHIPS = [
@@ -18,12 +18,13 @@ export const FilterBar = memo(function FilterBar({
   offersWalking,
   onToggle,
   onToggleCategory,
-  onOpenInterests,
+  onOpenAll,
 }) {
-  const interests = filters.interestIds.length;
+  const chosen = filters.categoryIds.length + filters.interestIds.length;
   return (
     <View role="group" aria-label="Filters">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        <Chip label={dotted('Filters', chosen)} icon="tune-variant" on={chosen > 0} onPress={onOpenAll} />
         {TIMED_CHIPS.filter(({ value }) => value !== 'walkable' || offersWalking).map((chip) => (
           <Chip
             key={chip.value}
@@ -33,12 +34,7 @@ export const FilterBar = memo(function FilterBar({
             onPress={onToggle}
           />
         ))}
-        <Chip
-          label={interests ? plural(interests, 'interest') : 'Interests'}
-          icon="tune-variant"
-          on={interests > 0}
-          onPress={onOpenInterests}
-        />
+
         {categories.map(({ id, name }) => (
           <Chip
             key={id}

@@ -7,7 +7,7 @@ import { SIZE } from '../../constants/scales.js';
 import { toggled } from '../../utils/collections.js';
 import { costSigns } from '../../utils/placeSummary.js';
 import { AppText } from '../AppText.js';
-import { Choice, ChoiceCard } from '../Choice.js';
+import { Choice, ChoiceCard, ChoiceTile } from '../Choice.js';
 import { Labelled } from '../forms/Labelled.js';
 import { Inline, Stack } from '../Layout.js';
 import { InterestChoices } from '../places/InterestChoices.js';
@@ -51,7 +51,7 @@ const BudgetAnswers = (props) => (
 const CategoryAnswers = ({ index, value, onChange }) => (
   <Inline wrap>
     {index.categories.map(({ id, name }) => (
-      <Choice
+      <ChoiceTile
         key={id}
         label={name}
         {...categoryLook(id)}

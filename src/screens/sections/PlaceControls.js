@@ -3,11 +3,15 @@ import { memo, useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { BlankState } from '../../components/BlankState.js';
 import { Button } from '../../components/Button.js';
+import { Section } from '../../components/Card.js';
+import { Choice } from '../../components/Choice.js';
+import { Inline } from '../../components/Layout.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { Footer, Scroller } from '../../components/Page.js';
 import { FilterBar } from '../../components/places/FilterBar.js';
 import { InterestChoices } from '../../components/places/InterestChoices.js';
 import { TonightControl } from '../../components/places/TonightControl.js';
+import { categoryLook } from '../../constants/palettes.js';
 import { ROUTES } from '../../constants/routes.js';
 import { usePlaceFilters } from '../../hooks/usePlaceFilters.js';
 import { selectInsider } from '../../store/plans.js';
@@ -16,7 +20,7 @@ import { filtersReset } from '../../store/tonight.js';
 import { describeUnknownHours } from '../../utils/filters.js';
 import { plural } from '../../utils/text.js';
 
-function InterestFilter({ controls, onClose }) {
+function FilterSheet({ controls, onClose }) {
   const navigation = useNavigation();
   const insider = useSelector(selectInsider);
   const { shown } = useSelector(selectFiltered);
@@ -27,17 +31,32 @@ function InterestFilter({ controls, onClose }) {
   }
 
   return (
-    <Sheet tall title="Filter by interest" onClose={onClose}>
+    <Sheet tall title="Filters" onClose={onClose}>
       <Scroller>
-        <InterestChoices
-          categories={controls.allCategories}
-          interests={controls.interests}
-          chosenIds={controls.filters.interestIds}
-          counts={controls.counts.interests}
-          insider={insider}
-          onToggle={controls.toggleInterest}
-          onLocked={offerInsider}
-        />
+        <Section title="Categories">
+          <Inline wrap>
+            {controls.categories.map(({ id, name }) => (
+              <Choice
+                key={id}
+                {...categoryLook(id)}
+                label={`${name} · ${controls.counts.categories[id] ?? 0}`}
+                on={controls.filters.categoryIds.includes(id)}
+                onPress={() => controls.toggleCategory(id)}
+              />
+            ))}
+          </Inline>
+        </Section>
+        <Section title="Interests">
+          <InterestChoices
+            categories={controls.allCategories}
+            interests={controls.interests}
+            chosenIds={controls.filters.interestIds}
+            counts={controls.counts.interests}
+            insider={insider}
+            onToggle={controls.toggleInterest}
+            onLocked={offerInsider}
+          />
+        </Section>
       </Scroller>
       <Footer>
         <Button label={`Show ${plural(shown.size, 'place')}`} onPress={onClose} />
@@ -60,9 +79,9 @@ export const PlaceControls = memo(function PlaceControls() {
         offersWalking={controls.offersWalking}
         onToggle={controls.toggle}
         onToggleCategory={controls.toggleCategory}
-        onOpenInterests={useCallback(() => setChoosing(true), [])}
+        onOpenAll={useCallback(() => setChoosing(true), [])}
       />
-      {choosing && <InterestFilter controls={controls} onClose={() => setChoosing(false)} />}
+      {choosing && <FilterSheet controls={controls} onClose={() => setChoosing(false)} />}
     </>
   );
 });
