@@ -2,7 +2,7 @@
 import { DAY_MIN, WEEKDAYS } from '../../src/constants/time.js';
 import { minutesOf } from '../../src/utils/clock.js';
 import { isOpenAt } from '../../src/utils/hours.js';
-import { parseRule } from '../../src/utils/recurrence.js';
+import { parseRule } from '../../src/utils/recurrenceRule.js';
 import { problemAt } from './problems.js';
 
 const MIN_PLACES = { free: 30, wanderer: 8 };
