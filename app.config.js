@@ -15,10 +15,10 @@ const withRoomyStorage = (config) =>
     return gradle;
   });
 
-export default withRoomyStorage({
+// `config` arrives with the slug and version of package.json.
+export default ({ config }) => ({
+  ...config,
   name: 'Onefarer',
-  slug: 'onefarer',
-  version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -26,8 +26,11 @@ export default withRoomyStorage({
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    // A guest's records exist nowhere else, so they belong in the phone's backups.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // A guest's records exist nowhere else, so they belong in the phone's backups.
+      RCTAsyncStorageExcludeFromBackup: false,
+      LSApplicationQueriesSchemes: ['tel'],
+    },
   },
   android: {
     package: APP_ID,
@@ -36,8 +39,9 @@ export default withRoomyStorage({
       monochromeImage: './assets/mark.png',
       backgroundColor: NIGHT,
     },
-    // The system's own pickers and calendar form need none of these.
+    // Libraries ask for these, for parts that we don't use. Up to Android 9 the camera needs WRITE_EXTERNAL_STORAGE.
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
       'READ_CALENDAR',
       'WRITE_CALENDAR',
       'READ_EXTERNAL_STORAGE',
@@ -46,6 +50,9 @@ export default withRoomyStorage({
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
+    withRoomyStorage,
+    // Otherwise a phone set to Arabic or Hebrew mirrors the English screens, and the Nearby view's buttons leave their pins.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NIGHT }],
     [
       'expo-location',
@@ -54,7 +61,8 @@ export default withRoomyStorage({
           'See which places are within walking distance. Your position never leaves your phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links Core Motion, and the App Store refuses an upload without this text.
+        motionUsagePermission: 'Onefarer doesn’t read your motion or fitness activity.',
       },
     ],
     [
@@ -75,5 +83,6 @@ export default withRoomyStorage({
       appId: process.env.FIREBASE_APP_ID,
     },
     hasMapsKey: Boolean(mapsKey),
+    policies: { privacy: process.env.PRIVACY_POLICY_URL, terms: process.env.TERMS_URL },
   },
 });

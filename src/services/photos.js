@@ -19,6 +19,8 @@ async function shrink({ uri, width, height }) {
     if (Math.max(width, height) > side) context.resize(width >= height ? { width: side } : { height: side });
     const image = await context.renderAsync();
     const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7, base64: true });
+    // The picker reports a size of 0 when the system gave it none.
+    ({ width, height } = image);
     context.release();
     image.release();
     if (base64.length <= LIMITS.photoData) return base64;

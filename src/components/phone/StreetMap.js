@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { categoryLook, tint } from '../../constants/palettes.js';
@@ -17,31 +17,30 @@ function regionAround(centre, reach) {
   };
 }
 
-/** Takes the same props as NearbyMap. Pins are the platform's own: custom views clip or vanish on Android. */
-export function StreetMap({ places, centre, reach, position, bottomRoom, buttons, onSelect }) {
+function Streets({ scheme, places, centre, reach, position, bottomRoom, buttons, onSelect }) {
   const palette = usePalette();
   const map = useRef(null);
-  const scheme = palette.isDark ? 'dark' : 'light';
+  // Until its map is ready, Android drops camera moves and crashes on a change of padding.
+  const [isReady, setIsReady] = useState(false);
   const hasPosition = Boolean(position);
   const recentre = () => map.current?.animateToRegion(regionAround(centre, reach));
 
   // Follows the user once, when the first fix arrives, and then leaves the map to their fingers.
   const followFirstFix = useEffectEvent(recentre);
   useEffect(() => {
-    if (hasPosition) followFirstFix();
-  }, [hasPosition]);
+    if (isReady && hasPosition) followFirstFix();
+  }, [isReady, hasPosition]);
 
   return (
     <>
-      {/* Android reads the colour scheme and pin colours only when the map is made. */}
       <MapView
-        key={scheme}
         ref={map}
         style={StyleSheet.absoluteFill}
         initialRegion={regionAround(centre, reach)}
         userInterfaceStyle={scheme}
-        mapPadding={{ top: 0, right: 0, left: 0, bottom: bottomRoom }}
-        showsUserLocation={hasPosition}
+        onMapReady={() => setIsReady(true)}
+        mapPadding={isReady ? { top: 0, right: 0, left: 0, bottom: bottomRoom } : undefined}
+        showsUserLocation={isReady && hasPosition}
         showsMyLocationButton={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
@@ -63,7 +62,8 @@ export function StreetMap({ places, centre, reach, position, bottomRoom, buttons
             key={place.id}
             coordinate={coordinateOf(place)}
             pinColor={palette[categoryLook(place.categoryId).hue]}
-            accessibilityLabel={place.name}
+            // Screen readers take a pin's name from its title alone.
+            title={place.name}
             stopPropagation
             onPress={() => onSelect(place)}
           />
@@ -72,4 +72,11 @@ export function StreetMap({ places, centre, reach, position, bottomRoom, buttons
       <MapButtons columns={[buttons, [{ icon: 'crosshairs-gps', label: 'Recentre', onPress: recentre }]]} />
     </>
   );
+}
+
+/** Takes the same props as NearbyMap. Pins are the platform's own: custom views clip or vanish on Android. */
+export function StreetMap(props) {
+  const scheme = usePalette().isDark ? 'dark' : 'light';
+  // Android reads the colour scheme only when the map is made.
+  return <Streets key={scheme} scheme={scheme} {...props} />;
 }

@@ -8,10 +8,13 @@ import {
 import { MINUTE_MS } from '../../constants/time.js';
 
 export const location = {
-  /** Gives `granted`, `denied` or `undetermined`. With `ask`, a user who was never asked is asked. */
+  /** Gives `granted`, `denied` or `undetermined`. With `ask`, the user is asked if the system still allows it. */
   async permission({ ask }) {
-    const { status } = await getForegroundPermissionsAsync();
-    return ask && status === 'undetermined' ? (await requestForegroundPermissionsAsync()).status : status;
+    // On Android an "Only this time" that has run out reads as denied, so the status alone can't tell.
+    const { status, canAskAgain } = await getForegroundPermissionsAsync();
+    return ask && status !== 'granted' && canAskAgain
+      ? (await requestForegroundPermissionsAsync()).status
+      : status;
   },
 
   /** Starts from the last known position, since a first fix can take for ever. Gives a way to stop. */
