@@ -175,16 +175,3 @@ meetups:
     durationMin: 135
     expectations: A free, marshalled skate of about 20 km that leaves at 20:30 sharp. Bring your own skates and be able to brake; it is called off when the streets are wet.
     active: true
-
-  - id: amsterdam-joes-garage-dinner
-    title: People's kitchen at Joe's Garage
-    type: dinner
-    venue: Joe's Garage, Pretoriusstraat 43
-    lat: 52.3556
-    lon: 4.9250
-    rrule: FREQ=WEEKLY;BYDAY=MO
-    startDate: 2026-01-05
-    startLocal: 19:00
-    durationMin: 120
-    expectations: Volunteers at a left-wing social centre serve a vegan meal for a cash donation to activist causes. There is no booking, but check its website that someone is cooking.
-    active: true

@@ -612,3 +612,16 @@ meetups:
     durationMin: 60
     expectations: Stand still for the national anthem, then find a gap and copy the instructor along with a few hundred others. The calls are in Thai and there is nothing to pay or sign.
     active: true
+
+  - id: bangkok-phahurat-langar
+    title: Morning langar at the Sikh temple
+    type: dinner
+    venue: Gurdwara Siri Guru Singh Sabha, 571 Chak Phet Road, Phahurat
+    lat: 13.7440
+    lon: 100.5013
+    rrule: FREQ=DAILY
+    startDate: 2026-01-01
+    startLocal: 08:30
+    durationMin: 120
+    expectations: Curry, chapatis and chai are given to anyone who comes upstairs, and eaten on the floor, men and women apart. Hand in your shoes, borrow a headscarf and do not wear shorts.
+    active: true

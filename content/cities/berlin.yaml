@@ -598,3 +598,16 @@ meetups:
     durationMin: 150
     expectations: Hundreds of cyclists, thousands in summer, set off to a din of bells with no leader or set route. A hire bike with lights will do; you may finish far from the start.
     active: true
+
+  - id: berlin-weisse-dame-chess
+    title: Friday chess at Weisse Dame
+    type: games
+    venue: Haus am Lietzensee, Herbartstraße 25, Charlottenburg
+    lat: 52.5051
+    lon: 13.2874
+    rrule: FREQ=WEEKLY;BYDAY=FR
+    startDate: 2026-01-02
+    startLocal: 19:00
+    durationMin: 180
+    expectations: The weekly evening of a club of some two hundred players, where guests can ask for a casual game. Its calendar shows the open blitz nights and any holiday break.
+    active: true

@@ -168,30 +168,3 @@ places:
     bestTime: Early on a weeknight, while there are still stools at the counter.
     whyAlone: Painters and musicians from around Klauzál tér drop in singly to this bare-brick corner bar, and asking which pálinka to try tends to start a debate.
     safetyNote: Book a taxi by app when you leave, as cars hailed in the party district often overcharge.
-
-meetups:
-  - id: budapest-potkulcs-folk-pub
-    title: Tuesday folk pub
-    type: other
-    venue: Pótkulcs, Csengery utca 65/b
-    lat: 47.5095
-    lon: 19.0616
-    rrule: FREQ=WEEKLY;BYDAY=TU
-    startDate: 2026-01-13
-    startLocal: 20:00
-    durationMin: 180
-    expectations: A string band plays Hungarian village music in a pub behind a plain metal gate, and regulars get up to dance. There is no lesson, and just listening is fine.
-    active: true
-
-  - id: budapest-fono-wednesday-dance-house
-    title: Wednesday dance house
-    type: other
-    venue: Fonó Budai Zeneház, Sztregova utca 3
-    lat: 47.4600
-    lon: 19.0433
-    rrule: FREQ=WEEKLY;BYDAY=WE;BYMONTH=1,2,3,4,5,10,11,12
-    startDate: 2026-01-14
-    startLocal: 20:00
-    durationMin: 210
-    expectations: Live bands lead Hungarian and Moldavian dances, with no partner or experience needed. Buy a ticket at the door, and check the programme around holidays.
-    active: true

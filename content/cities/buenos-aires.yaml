@@ -583,15 +583,15 @@ meetups:
     expectations: Once the antique stalls are packed away, locals dance tango in the square. Watch or join in, and put something in the hat. Rain calls it off.
     active: true
 
-  - id: buenos-aires-masa-critica
-    title: Masa Crítica bike ride
+  - id: buenos-aires-madres-ronda
+    title: Thursday walk with the Mothers of Plaza de Mayo
     type: other
-    venue: The Obelisco, Plaza de la República
-    lat: -34.6037
-    lon: -58.3816
-    rrule: FREQ=MONTHLY;BYDAY=1SU
-    startDate: 2026-01-04
-    startLocal: 16:00
-    durationMin: 240
-    expectations: Riders chat by the Obelisco for up to an hour, then roll off slowly with no set route. You need your own or a hired bike, water and lights.
+    venue: Pirámide de Mayo, in the middle of Plaza de Mayo
+    lat: -34.6084
+    lon: -58.3722
+    rrule: FREQ=WEEKLY;BYDAY=TH
+    startDate: 2026-01-01
+    startLocal: 15:30
+    durationMin: 60
+    expectations: Mothers of the dictatorship's disappeared have circled the square since 1977, even in rain, and anyone may walk behind them. It is a political act, with speeches in Spanish.
     active: true

@@ -165,17 +165,3 @@ places:
     bestTime: The show around 18:00, with supper in the café bar first.
     whyAlone: A former Quaker meeting house round a glass-roofed yard, it is the one spot in Temple Bar where an evening alone with a glass of wine is the norm.
     safetyNote: Turn towards Dame Street when you leave, away from the late-night crowds on the cobbles.
-
-meetups:
-  - id: dublin-ciorcal-comhra
-    title: Irish conversation circle
-    type: language
-    venue: National Library of Ireland, Kildare Street, on the seats under the portico
-    lat: 53.3411
-    lon: -6.2545
-    rrule: FREQ=WEEKLY;BYDAY=FR
-    startDate: 2026-01-09
-    startLocal: 10:30
-    durationMin: 30
-    expectations: A handful of library staff chat in Irish and welcome anyone, even just to listen. It is small and outdoors, so bring a coat and ask at the desk if you see nobody.
-    active: true

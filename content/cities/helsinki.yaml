@@ -172,15 +172,3 @@ meetups:
     durationMin: 75
     expectations: An out-and-back 5 km round Töölönlahti bay at any pace, with a briefing in English. The slopes of the railway bridge are slippery in frost.
     active: true
-  - id: helsinki-sello-language-cafe
-    title: Finnish language café
-    type: language
-    venue: Sello Library, by Leppävaara station in Espoo
-    lat: 60.2174
-    lon: 24.8098
-    rrule: FREQ=WEEKLY;BYDAY=MO,TH;BYMONTH=1,2,3,4,5,9,10,11
-    startDate: 2026-01-12
-    startLocal: 17:00
-    durationMin: 90
-    expectations: Small groups practise Finnish over tea with volunteers, and you can come knowing none. Confirm the day on the Helmet library calendar before taking the train out.
-    active: true

@@ -176,16 +176,3 @@ meetups:
     durationMin: 60
     expectations: An out-and-back 5 km round the wooded hill above the Derwent, with a barcode needed only if you want a time. Many visitors carry on to Salamanca Market.
     active: true
-
-  - id: hobart-irish-session
-    title: Saturday Irish session
-    type: other
-    venue: New Sydney Hotel, 87 Bathurst Street
-    lat: -42.8812
-    lon: 147.3251
-    rrule: FREQ=WEEKLY;BYDAY=SA
-    startDate: 2026-01-03
-    startLocal: 15:00
-    durationMin: 150
-    expectations: Fiddlers and flute players have shared tunes here on Saturdays for decades. Pull up a chair to listen, or bring an instrument and ask before joining in.
-    active: true

@@ -183,29 +183,3 @@ meetups:
     durationMin: 120
     expectations: Local schools show kung fu forms and lion dance for free, then invite onlookers up to try a few moves. It is outdoors, so rain can call it off.
     active: true
-
-  - id: hong-kong-khalsa-diwan-langar
-    title: Sunday langar at the Sikh temple
-    type: dinner
-    venue: Khalsa Diwan Sikh Temple, 371 Queen's Road East, Wan Chai
-    lat: 22.2743
-    lon: 114.1781
-    rrule: FREQ=WEEKLY;BYDAY=SU
-    startDate: 2026-01-04
-    startLocal: 12:30
-    durationMin: 75
-    expectations: Volunteers serve a free vegetarian meal to people of any faith, seated together on the floor. Serving is continuous, so the time is a guide. Cover your head, remove your shoes, and bring no tobacco or alcohol.
-    active: true
-
-  - id: hong-kong-peel-street-poetry
-    title: Peel Street Poetry open mic
-    type: other
-    venue: Social Room, 74–78 Stanley Street, Central
-    lat: 22.2836
-    lon: 114.1547
-    rrule: FREQ=MONTHLY;BYDAY=2WE,3WE,4WE,5WE
-    startDate: 2026-01-14
-    startLocal: 20:00
-    durationMin: 150
-    expectations: A mostly English open mic, held on every Wednesday but the month's first. Read or just listen. It has changed bars over its twenty years, so confirm the venue on the group's page.
-    active: true

@@ -594,5 +594,5 @@ meetups:
     startDate: 2026-01-31
     startLocal: 17:00
     durationMin: 120
-    expectations: A leaderless, free ride along the Asian side's main roads, with bells and chanting. Bring your own bike, and look at the group's page that week, as summer starts can slip by an hour.
+    expectations: A leaderless, free ride along the Asian side's main roads. Bring your own bike, and go only if the group's page announces that month's ride, as the start can slip by an hour.
     active: true

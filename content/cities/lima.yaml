@@ -166,7 +166,7 @@ places:
 meetups:
   - id: lima-ciclodia
     title: Car-free Sunday on Avenida Arequipa
-    type: run
+    type: other
     venue: Avenida Arequipa, at the Óvalo de Miraflores end
     lat: -12.1185
     lon: -77.0291

@@ -552,7 +552,7 @@ meetups:
     startDate: 2026-01-06
     startLocal: 19:15
     durationMin: 75
-    expectations: A free club run with no sign-up, split into pace groups led by volunteers. The campus is large, so look up the exact spot on the club's page before you go.
+    expectations: A free club run with no sign-up, away by about half past seven. Our pin marks the campus and not the spot, so get the meeting point from the club's page before you go.
     active: true
   - id: lisbon-massa-critica
     title: Massa Crítica bike ride
@@ -565,4 +565,17 @@ meetups:
     startLocal: 19:00
     durationMin: 120
     expectations: Cyclists gather above the roundabout and ride slowly through Lisbon by a route agreed on the spot. You need your own bike and lights, and winter turnouts are small.
+    active: true
+
+  - id: lisbon-shortcutz
+    title: Shortcutz short film night
+    type: other
+    venue: Sociedade de Instrução Guilherme Cossoul, Rua Nova da Piedade 66
+    lat: 38.7141
+    lon: -9.1529
+    rrule: FREQ=WEEKLY;BYDAY=TU
+    startDate: 2026-01-06
+    startLocal: 21:30
+    durationMin: 105
+    expectations: Three short films are shown free, often with their makers there to talk in Portuguese. It has changed venue twice or more since 2010, so look at its page first, above all in summer.
     active: true

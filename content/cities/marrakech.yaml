@@ -157,17 +157,3 @@ places:
     bestTime: About 19:30, before diners take over the basement.
     whyAlone: The counter is lined with apothecary jars of saffron, dates and herbs steeping in spirits, and a guest on a stool gets talked through them.
     safetyNote: Late taxis in Gueliz rarely use the meter; settle the fare and name the gate nearest your riad.
-
-meetups:
-  - id: marrakech-hikayat-night
-    title: Hikayat stories in Darija and English
-    type: language
-    venue: Café Clock, 224 Derb Chtouka, Kasbah
-    lat: 31.6130
-    lon: -7.9873
-    rrule: FREQ=WEEKLY;BYDAY=TH
-    startDate: 2026-01-08
-    startLocal: 19:00
-    durationMin: 75
-    expectations: Apprentice storytellers work on their English by telling Moroccan folk tales, and you hear some in Darija too. It is listening first and chat afterwards. Check the café's weekly list, above all in Ramadan.
-    active: true

@@ -148,19 +148,6 @@ places:
     safetyNote: The galleries are dark and chilled, so give your eyes a moment before meeting the traffic on Calle 58.
 
 meetups:
-  - id: merida-conversaciones-con-amigos
-    title: Conversaciones con Amigos
-    type: language
-    venue: Mérida English Library, Calle 53 no. 524, between 66 and 68
-    lat: 20.9738
-    lon: -89.6268
-    rrule: FREQ=WEEKLY;BYDAY=MO
-    startDate: 2026-01-12
-    startLocal: 19:00
-    durationMin: 90
-    expectations: Small tables in the library's garden swap Spanish and English at any level. Ask the library whether to register, and expect a break on public holidays.
-    active: true
-
   - id: merida-biciruta
     title: BiciRuta Sunday ride
     type: other

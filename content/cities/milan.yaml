@@ -155,17 +155,3 @@ places:
     safetyNote: Shade is scarce on the decks, and valuables belong in a locker while you swim.
     activityId: swimming
     difficulty: 1
-
-meetups:
-  - id: milan-critical-mass
-    title: Critical Mass night ride
-    type: other
-    venue: Piazza dei Mercanti, beside Piazza del Duomo
-    lat: 45.4647
-    lon: 9.1877
-    rrule: FREQ=WEEKLY;BYDAY=TH
-    startDate: 2026-01-08
-    startLocal: 22:00
-    durationMin: 150
-    expectations: Riders collect from ten and roll off about half an hour later, with no leader or set route. Bring lights, mind the tram rails and be ready to find your own way back.
-    active: true

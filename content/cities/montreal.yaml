@@ -168,19 +168,6 @@ places:
     difficulty: 1
 
 meetups:
-  - id: montreal-mundo-lingo
-    title: Mundo Lingo Montréal
-    type: language
-    venue: Bar Clébard, rue Saint-Denis just north of avenue du Mont-Royal
-    lat: 45.5245
-    lon: -73.5837
-    rrule: FREQ=WEEKLY;BYDAY=WE
-    startDate: 2026-01-07
-    startLocal: 20:00
-    durationMin: 180
-    expectations: Pick up flag stickers for your languages, Québec's among them, and mingle in a crowded Plateau bar. The host bar can change, so confirm it on the day.
-    active: true
-
   - id: montreal-tam-tams
     title: Tam-Tams drum circle
     type: other

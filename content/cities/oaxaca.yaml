@@ -164,17 +164,3 @@ places:
     bestTime: Read the day's tour times on the gate and queue early, as places are few.
     whyAlone: Everyone enters with a guide, so one person is never out of place among the organ-pipe cacti and wild ancestors of maize behind Santo Domingo.
     safetyNote: Spines lean over the narrow gravel paths and the walls trap heat; wear closed shoes and a hat.
-
-meetups:
-  - id: oaxaca-library-intercambio
-    title: Saturday intercambio
-    type: language
-    venue: Oaxaca Lending Library, Pino Suárez 519
-    lat: 17.0666
-    lon: -96.7202
-    rrule: FREQ=WEEKLY;BYDAY=SA
-    startDate: 2026-01-10
-    startLocal: 10:00
-    durationMin: 120
-    expectations: You are put with a few Oaxacans for an hour in each language, Spanish and English. Beginners are welcome and there is no charge.
-    active: true

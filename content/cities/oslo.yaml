@@ -168,15 +168,3 @@ meetups:
     durationMin: 75
     expectations: Norway's first parkrun is a hilly 5 km in laps, and walkers are welcome. Wear grips in winter and follow the others to coffee at the finish.
     active: true
-  - id: oslo-roa-language-cafe
-    title: Norwegian language café
-    type: language
-    venue: Deichman Røa library, by Røa metro station
-    lat: 59.9468
-    lon: 10.6440
-    rrule: FREQ=WEEKLY;BYDAY=TU;BYMONTH=1,2,3,4,5,9,10,11
-    startDate: 2026-01-13
-    startLocal: 16:30
-    durationMin: 120
-    expectations: Volunteers host tables sorted by level, with coffee and biscuits at the break. Most who come have recently moved to Norway. Look at Deichman's calendar around school holidays.
-    active: true

@@ -172,15 +172,3 @@ meetups:
     durationMin: 180
     expectations: About 20 km of marshalled streets at a gentle pace, free to anyone on skates who can brake. Wet roads or a big demonstration cancel it, so look at the association's site at noon.
     active: true
-  - id: paris-cafe-philo
-    title: Café philo at the Café des Phares
-    type: other
-    venue: Café des Phares, 7 place de la Bastille
-    lat: 48.8536
-    lon: 2.3683
-    rrule: FREQ=WEEKLY;BYDAY=SU
-    startDate: 2026-01-04
-    startLocal: 10:30
-    durationMin: 120
-    expectations: The room picks a question and passes a microphone round, as it has since 1992. It is all in French, and you may simply listen over a coffee.
-    active: true

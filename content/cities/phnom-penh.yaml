@@ -169,17 +169,3 @@ places:
     safetyNote: Keep valuables beside your cushion, not with your shoes on the steps.
     activityId: meditation
     difficulty: 2
-
-meetups:
-  - id: phnom-penh-hash
-    title: Phnom Penh Hash House Harriers
-    type: run
-    venue: Outside Phnom Penh railway station
-    lat: 11.5725
-    lon: 104.9166
-    rrule: FREQ=WEEKLY;BYDAY=SU
-    startDate: 2026-01-04
-    startLocal: 14:00
-    durationMin: 300
-    expectations: The group rides out to the countryside to run about 8 km or walk about 5, then gathers for beer and rowdy songs. A small cash fee covers transport and drinks. Check the club's page for the week's departure.
-    active: true

@@ -150,8 +150,8 @@ places:
 
 meetups:
   - id: santiago-ciclorecreovia
-    title: CicloRecreoVía Sunday run or ride
-    type: run
+    title: CicloRecreoVía car-free Sunday
+    type: other
     venue: Avenida Andrés Bello, from Plaza Italia eastwards
     lat: -33.4358
     lon: -70.6335

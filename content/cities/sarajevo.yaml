@@ -163,17 +163,3 @@ places:
     bestTime: A sunny forenoon, when light comes through the wooden lattices.
     whyAlone: This Ottoman family home was built for privacy, and you are left to creak along its timber galleries unescorted, often as the only visitor.
     safetyNote: Lintels are low and the stairs almost ladders, so watch your head going down.
-
-meetups:
-  - id: sarajevo-monday-sevdah
-    title: Monday sevdah singalong
-    type: other
-    venue: Kino Bosna, Alipašina 19
-    lat: 43.8602
-    lon: 18.4114
-    rrule: FREQ=WEEKLY;BYDAY=MO
-    startDate: 2026-01-12
-    startLocal: 20:00
-    durationMin: 210
-    expectations: Students and pensioners share tables and sing along with a roving folk band. Take cash for drinks and tips, and wear clothes that can stand the smoke.
-    active: true

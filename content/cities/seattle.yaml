@@ -166,17 +166,3 @@ places:
     bestTime: The first departure, which tends to have the smallest group.
     whyAlone: The pavements buried after the 1889 fire can only be seen in a group, and a running string of sewer jokes means nobody notices who came with whom.
     safetyNote: The boardwalks below are uneven, and Pioneer Square is much emptier once the shops close.
-
-meetups:
-  - id: seattle-chess-at-lindas
-    title: Chess Club at Linda's
-    type: games
-    venue: Linda's Tavern, 707 East Pine Street
-    lat: 47.6150
-    lon: -122.3230
-    rrule: FREQ=WEEKLY;BYDAY=MO
-    startDate: 2026-01-05
-    startLocal: 18:00
-    durationMin: 180
-    expectations: Casual chess with strangers of any strength in a Capitol Hill bar. You must be 21 or over and have your passport with you.
-    active: true

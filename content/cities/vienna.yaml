@@ -163,17 +163,3 @@ places:
     safetyNote: Reumannplatz has had trouble after dark; the U1 entrance is only steps from the door.
     activityId: swimming
     difficulty: 1
-
-meetups:
-  - id: vienna-sprachencafe
-    title: Sprachencafé at Station Wien
-    type: language
-    venue: Station Wien, Einsiedlerplatz 5
-    lat: 48.1856
-    lon: 16.3503
-    rrule: FREQ=WEEKLY;BYDAY=WE;BYMONTH=1,2,3,4,5,6,10,11,12
-    startDate: 2026-01-14
-    startLocal: 17:00
-    durationMin: 180
-    expectations: Each table speaks one language, led by a volunteer, and you join whichever you like for free. Look at Station Wien's website for the week's tables and holiday breaks.
-    active: true

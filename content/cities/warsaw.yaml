@@ -178,16 +178,3 @@ meetups:
     durationMin: 60
     expectations: Warsaw's oldest free Saturday 5 km makes a little over two laps of the park. The briefing is in Polish, so come by 08:45 and ask where the last turn is.
     active: true
-
-  - id: warsaw-masa-krytyczna
-    title: Masa Krytyczna bike ride
-    type: other
-    venue: Plac Zamkowy, by Sigismund's Column
-    lat: 52.2473
-    lon: 21.0134
-    rrule: FREQ=MONTHLY;BYDAY=-1FR;BYMONTH=4,5,6,7,8
-    startDate: 2026-04-24
-    startLocal: 19:00
-    durationMin: 120
-    expectations: Cyclists of all ages roll gently through the city for up to 20 km while police hold the junctions. You need a bike and lights, but no sign-up.
-    active: true

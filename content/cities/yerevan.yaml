@@ -167,17 +167,3 @@ places:
     bestTime: A late afternoon departure, as the pink tuff catches the low sun.
     whyAlone: Yerevan hides its older self in courtyards behind Soviet fronts, and this walk finds them. It is also where lone visitors meet others to split a taxi to Garni.
     safetyNote: The square has no shade and summer afternoons pass 35°C, so fill a bottle at the pulpulak fountains.
-
-meetups:
-  - id: yerevan-cascade-folk-dancing
-    title: Open folk dance lesson with Karin
-    type: other
-    venue: The foot of the Cascade, Tamanyan Street
-    lat: 40.1903
-    lon: 44.5154
-    rrule: FREQ=MONTHLY;BYDAY=-1FR;BYMONTH=5,6,7,8,9
-    startDate: 2026-05-29
-    startLocal: 19:00
-    durationMin: 150
-    expectations: The Karin ensemble teaches Armenian circle dances to hundreds in the open air, free. Link little fingers with whoever is nearest and copy their feet. The ensemble announces each date, so look before you go.
-    active: true
