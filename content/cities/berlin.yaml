@@ -603,7 +603,7 @@ meetups:
     title: Friday chess at Weisse Dame
     type: games
     venue: Haus am Lietzensee, Herbartstraße 25, Charlottenburg
-    lat: 52.5051
+    lat: 52.5041
     lon: 13.2874
     rrule: FREQ=WEEKLY;BYDAY=FR
     startDate: 2026-01-02

@@ -74,7 +74,7 @@ places:
     safetyNote: The covered court is a public thoroughfare, and phones left charging on desks do go missing.
   - id: bologna-portico-di-san-luca
     name: Portico walk to San Luca
-    localName: Arco del Meloncello
+    localName: Portico di San Luca
     categoryId: sport
     interestIds: [hiking, architecture, sacred-sites]
     lat: 44.4901

@@ -40,15 +40,15 @@ places:
     hours: Tue-Sun 12:00-16:00, 19:00-23:00
     bestTime: As the doors reopen at 19:00, two hours ahead of the neighbours.
     whyAlone: In a city of steaks cut for two, here is a dinner sized for one. Two empanadas and a bowl of locro fit the small tables exactly.
-    safetyNote: Posadas has hotel doormen all evening; the parks just below it are dark and better walked around.
+    safetyNote: Keep to Posadas and its lit hotel fronts; the parks just below it are dark and better walked around.
 
   - id: buenos-aires-argentine-experience
     name: The Argentine Experience
     categoryId: food
     interestIds: [shared-tables, cooking, wine]
-    lat: -34.5812
-    lon: -58.4338
-    address: Fitz Roy 2110
+    lat: -34.5907
+    lon: -58.4295
+    address: Gorriti, Palermo Soho; the exact address comes with your booking
     soloScore: 55
     socialScore: 93
     costLevel: 4

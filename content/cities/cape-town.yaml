@@ -247,7 +247,6 @@ places:
     safetyNote: Ignore anybody in a bib who says you need a permit to walk down a street; it is a card scam.
   - id: cape-town-robben-island
     name: Robben Island ferry and prison tour
-    localName: Nelson Mandela Gateway
     categoryId: history
     interestIds: [guided-walks, memorials, boats]
     lat: -33.9066
@@ -496,8 +495,8 @@ places:
     lat: -34.1035
     lon: 18.4697
     address: 39 Albertyn Road, Muizenberg
-    soloScore: 56
-    socialScore: 72
+    soloScore: 70
+    socialScore: 64
     costLevel: 2
     costNote: Supper from a stall and a glass of wine cost less than at the city-centre markets.
     durationMin: 100
@@ -505,22 +504,6 @@ places:
     bestTime: Friday at about 18:00, straight from an afternoon in the surf.
     whyAlone: Muizenberg eats its end-of-week supper in this old hangar. Seats are scarce and the tables long, so you end up wedged among surfers and their neighbours.
     safetyNote: The lanes by the railway crossing are badly lit; be collected at the hangar door.
-  - id: cape-town-a-touch-of-madness
-    name: A Touch of Madness
-    categoryId: bars
-    interestIds: [local-bars, comedy, live-music]
-    lat: -33.9390
-    lon: 18.4690
-    address: 12 Nuttall Road, Observatory
-    soloScore: 56
-    socialScore: 72
-    costLevel: 2
-    costNote: Drinks are priced for a student suburb, with a small cover on some event nights.
-    durationMin: 120
-    hours: Tue-Sat 12:00-22:00
-    bestTime: An evening with a quiz or an open mic on the board.
-    whyAlone: It is a Victorian house with a bar in it, and on poetry and quiz nights the small rooms fill until it feels like somebody's party.
-    safetyNote: Observatory's back streets have frequent robberies after dark, so take a cab even for a few blocks.
   - id: cape-town-foresters-arms
     name: Foresters Arms
     categoryId: bars
@@ -528,8 +511,8 @@ places:
     lat: -33.9715
     lon: 18.4538
     address: 52 Newlands Avenue, Newlands
-    soloScore: 51
-    socialScore: 67
+    soloScore: 56
+    socialScore: 53
     costLevel: 2
     costNote: Draught lager and pizza are ordinary pub money, and the Sunday carvery is a step up.
     durationMin: 100

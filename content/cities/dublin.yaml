@@ -61,7 +61,6 @@ places:
 
   - id: dublin-literary-pub-crawl
     name: Dublin Literary Pub Crawl
-    localName: The Duke
     categoryId: history
     interestIds: [guided-walks, comedy, local-bars]
     lat: 53.3419

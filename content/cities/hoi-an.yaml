@@ -95,13 +95,13 @@ places:
     activityId: cooking
     difficulty: 1
 
-  - id: hoi-an-cham-island-diving
-    name: Cham Island Diving Center
+  - id: hoi-an-cham-islands-boats
+    name: Chàm Islands dive boats
     categoryId: sport
     interestIds: [outdoors, diving, boats]
-    lat: 15.8765
-    lon: 108.3284
-    address: 88 Nguyễn Thái Học
+    lat: 15.8770
+    lon: 108.3879
+    address: Cửa Đại pier; dive centres collect from town when you book
     soloScore: 59
     socialScore: 83
     costLevel: 4
@@ -113,21 +113,21 @@ places:
     activityId: diving
     difficulty: 1
 
-  - id: hoi-an-dive-bar
-    name: Dive Bar
+  - id: hoi-an-3-dragons
+    name: 3 Dragons
     categoryId: bars
-    interestIds: [local-bars, cocktails]
-    lat: 15.8765
-    lon: 108.3283
-    address: 88 Nguyễn Thái Học
-    soloScore: 58
-    socialScore: 75
+    interestIds: [beer, live-sport]
+    lat: 15.8768
+    lon: 108.3336
+    address: Phan Bội Châu, east of the central market
+    soloScore: 57
+    socialScore: 73
     costLevel: 2
-    costNote: Cocktails are mid-priced for the old town, with proper bottles behind the bar.
-    durationMin: 90
+    costNote: Vietnamese lager is cheap, while the pies and burgers cost more than a local dinner.
+    durationMin: 120
     hours: Daily 10:00-24:00
-    bestTime: Nine or so, when the lantern crowds thin and the sofas fill.
-    whyAlone: Instructors and the day's divers drift into this old merchant house, where low shared sofas make it hard to stay out of the conversation.
+    bestTime: A weekend evening with Australian or English football on.
+    whyAlone: Hội An's resident foreigners watch their home teams at this riverside sports bar, and asking for your own match tends to find you someone to watch it with.
     safetyNote: Turn down motorbike men offering lifts to all-you-can-drink bars, a known route to being robbed.
 
   - id: hoi-an-an-bang-beach

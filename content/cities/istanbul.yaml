@@ -525,8 +525,8 @@ places:
     lat: 41.0583
     lon: 28.9806
     address: Birahane Sokak 1, Bomonti
-    soloScore: 51
-    socialScore: 66
+    soloScore: 58
+    socialScore: 51
     costLevel: 3
     costNote: Courtyard concerts and films are often free, but the craft beer is dear.
     durationMin: 150

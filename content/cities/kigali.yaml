@@ -119,22 +119,22 @@ places:
     bestTime: Friday from 20:00, when the garden fills and the music starts.
     whyAlone: Rwandans and long-stay foreigners mix round the pool table and the grill, and putting your name down for a frame is introduction enough.
     safetyNote: Take a metered car home after drinking, not the back of a motorbike.
-  - id: kigali-century-cinema
-    name: Century Cinema
-    categoryId: music
-    interestIds: [cinema]
-    lat: -1.9433
-    lon: 30.0597
-    address: Kigali City Tower, KN 2 Street
-    soloScore: 84
-    socialScore: 12
-    costLevel: 2
-    costNote: Weekday tickets are cheaper than weekend ones, and 3D adds a little.
-    durationMin: 130
-    hours: Daily 12:00-22:30
-    bestTime: A weeknight, after checking that day's listing and its language.
-    whyAlone: Kigali offers few evenings that are not a bar or a restaurant. These screens in the City Tower are one, and midweek you may get a row to yourself.
-    safetyNote: Bags are scanned at the tower's door, and the downtown bus park is winding down by the last film.
+  - id: kigali-mille-collines-pool-bar
+    name: Pool bar at the Hôtel des Mille Collines
+    categoryId: bars
+    interestIds: [cocktails, beer]
+    lat: -1.9469
+    lon: 30.0619
+    address: KN 6 Avenue, Kiyovu
+    soloScore: 77
+    socialScore: 33
+    costLevel: 3
+    costNote: A local beer costs a good deal more than in town, but no room key is needed to order one.
+    durationMin: 75
+    hours: Daily 11:00-22:00
+    bestTime: Dusk on a weeknight, when the swimmers have gone and the garden cools.
+    whyAlone: More than a thousand people sheltered here in 1994 and drank from this pool. The tables beside it are now taken by lone business travellers, and a book looks at home.
+    safetyNote: The streets of Kiyovu are steep and nearly empty after dark, so have reception call a taxi.
 
 meetups:
   - id: kigali-car-free-day

@@ -205,8 +205,8 @@ places:
     name: B.Leza
     categoryId: music
     interestIds: [dancing, live-music, clubs]
-    lat: 38.7053
-    lon: -9.1484
+    lat: 38.7055
+    lon: -9.1474
     address: Cais da Ribeira Nova, Armazém B
     soloScore: 43
     socialScore: 84
@@ -453,7 +453,7 @@ places:
     costNote: Half-day and weekday tickets are the cheaper ones.
     durationMin: 180
     bestTime: Weekday mornings in summer; it is shut from autumn until late spring.
-    whyAlone: Seawater, diving boards and a lounger inside a ticketed enclosure solve the lone swimmer's problem of leaving a bag on the open beach.
+    whyAlone: Seawater, diving boards and a lounger for one make a day by the Atlantic without the surf, with the boats of Oeiras marina to watch between swims.
     safetyNote: The breeze off the estuary hides how strong the sun is; keep clear of the water under the boards.
     activityId: swimming
     difficulty: 1
@@ -572,10 +572,10 @@ meetups:
     type: other
     venue: Sociedade de Instrução Guilherme Cossoul, Rua Nova da Piedade 66
     lat: 38.7141
-    lon: -9.1529
+    lon: -9.1531
     rrule: FREQ=WEEKLY;BYDAY=TU
     startDate: 2026-01-06
     startLocal: 21:30
     durationMin: 105
-    expectations: Three short films are shown free, often with their makers there to talk in Portuguese. It has changed venue twice or more since 2010, so look at its page first, above all in summer.
+    expectations: Three short films are shown free, often with their makers there to talk in Portuguese. It has moved more than once since 2010, so look at its page first, above all in summer.
     active: true

@@ -150,8 +150,8 @@ places:
     lat: -37.8168
     lon: 144.9604
     address: 5 Bank Place
-    soloScore: 53
-    socialScore: 70
+    soloScore: 57
+    socialScore: 56
     costLevel: 2
     costNote: Ask for a pot, Victoria's half-pint, if you want to stay a while on little.
     durationMin: 60
@@ -378,7 +378,7 @@ places:
     costLevel: 2
     costNote: Harness and shoes are hired on top of the day pass.
     durationMin: 120
-    hours: Mon-Fri 12:00-22:00; Sat,Sun 10:00-18:00
+    hours: Mon-Fri 12:00-22:00; Sat,Sun 11:00-19:00
     bestTime: A weekday afternoon, when staff have time for the first-visit induction.
     whyAlone: Auto-belays let a beginner go up tall roped walls with no partner, behind a glass front that looks down on the Swanston Street trams.
     safetyNote: Nobody checks your clip on an auto-belay, so tug it before every climb.
@@ -487,8 +487,8 @@ places:
     durationMin: 75
     hours: Mon-Fri 06:00-19:00; Sat,Sun 07:00-18:00
     bestTime: Early morning, when the year-round swimmers thaw out and compare water temperatures.
-    whyAlone: A timber boardwalk fences off a piece of Port Phillip Bay, so you can swim in cold seawater without needing a buddy to watch for boats.
-    safetyNote: The bay falls to about 10°C in winter; enter slowly and keep a first swim to a few minutes.
+    whyAlone: A timber boardwalk fences off a piece of Port Phillip Bay, where regulars swim their cold lengths singly and then thaw side by side in the steam room.
+    safetyNote: The bay falls to about 10°C in winter; go in only when others are swimming, and keep a first swim short.
     activityId: swimming
     difficulty: 2
 

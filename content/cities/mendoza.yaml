@@ -42,13 +42,13 @@ places:
     whyAlone: Locals come in groups, but the brewery benches run into each other for six blocks and the street's hostels supply plenty of people comparing wineries.
     safetyNote: Never leave a phone on an outside table, and do not carry on into the park at the top end at night.
 
-  - id: mendoza-mr-hugo-bikes
-    name: Mr Hugo Bikes
+  - id: mendoza-maipu-by-bicycle
+    name: Maipú bodegas by bicycle
     categoryId: sport
     interestIds: [outdoors, cycling, wine]
     lat: -32.9698
     lon: -68.7538
-    address: Urquiza, Coquimbito, Maipú
+    address: Hire yards on Urquiza, Coquimbito, Maipú
     soloScore: 60
     socialScore: 82
     costLevel: 2
@@ -56,7 +56,7 @@ places:
     durationMin: 360
     hours: Mon-Sat 10:00-18:00
     bestTime: Collect a bike by 10:30, when the other riders are setting off.
-    whyAlone: Everyone leaves this family yard with the same map of Maipú's bodegas, so you meet the same faces at each tasting and tend to ride back as a pack.
+    whyAlone: Everyone leaves the hire yards with much the same map of Maipú's bodegas, so you meet the same faces at each tasting and tend to ride back as a pack.
     safetyNote: Lorries use Urquiza and the cycle lane runs out; spit or skip tastings while you still have to ride.
     activityId: cycling
     difficulty: 1

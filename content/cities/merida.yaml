@@ -58,22 +58,23 @@ places:
     whyAlone: Behind the swing doors a Cuban band plays to a yard so full that tables get shared, and dancing breaks out in the gaps between them.
     safetyNote: Buses brush the thin pavement on Calle 62, so look before you step out of the doors.
 
-  - id: merida-mercado-60
-    name: Mercado 60
+  - id: merida-remembranzas
+    name: Tuesday dance in Parque de Santiago
+    localName: Remembranzas Musicales
     categoryId: music
-    interestIds: [dancing, shared-tables, live-music]
-    lat: 20.9735
-    lon: -89.6215
-    address: Calle 60, between 51 and 53, Centro
-    soloScore: 55
-    socialScore: 71
-    costLevel: 2
-    costNote: There is no cover for the music; you pay each stall for what you eat.
-    durationMin: 100
-    hours: Daily 18:00-23:30
-    bestTime: A salsa night towards the weekend, from about nine.
-    whyAlone: Food stalls ring a courtyard of common tables, and when the band plays salsa the regulars come round asking whoever is still sitting down.
-    safetyNote: Do not hold your seat with a bag while you order or dance.
+    interestIds: [dancing, live-music]
+    lat: 20.9700
+    lon: -89.6310
+    address: Calle 72, at Calle 59, Santiago
+    soloScore: 66
+    socialScore: 54
+    costLevel: 1
+    costNote: The city pays the band and puts out the chairs.
+    durationMin: 90
+    hours: Tue 20:00-22:00
+    bestTime: A little before eight, while some of the seats round the floor are unclaimed.
+    whyAlone: The municipal orchestra plays danzón and mambo to hundreds of neighbours. Most dance in pairs, but as many only watch, and a willing visitor may be asked up.
+    safetyNote: Regulars hold their chairs with a fan or a comb; do the same and keep your bag on you.
     activityId: dancing
     difficulty: 1
 

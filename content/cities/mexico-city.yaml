@@ -436,7 +436,7 @@ places:
     hours: Daily 09:00-22:00
     bestTime: Sunset after a windy or rainy day, the best chance of seeing the volcanoes.
     whyAlone: From the caged terrace on the 44th floor you can take as long as you like to match the avenues to your map and finally grasp the size of the valley.
-    safetyNote: If the seismic alarm sounds, stay on your floor and follow the staff; the tower rode out 1957, 1985 and 2017.
+    safetyNote: If the seismic alarm sounds, stay on your floor, keep away from the glass and follow the staff.
 
   - id: mexico-city-arena-mexico
     name: Arena México

@@ -58,23 +58,21 @@ places:
     whyAlone: The room is so narrow that a question about Tannat turns into a conversation with everyone in it, in English as often as Spanish.
     safetyNote: This end of the Ciudad Vieja is deserted after dark, so come and go by taxi.
 
-  - id: montevideo-joventango
-    name: Joventango
-    categoryId: music
-    interestIds: [dancing, traditional-music]
-    lat: -34.9078
-    lon: -56.1884
-    address: Aquiles Lanza, near Soriano
-    soloScore: 44
-    socialScore: 87
+  - id: montevideo-free-walking-tour
+    name: Free Walking Tour Montevideo
+    categoryId: history
+    interestIds: [guided-walks, old-streets]
+    lat: -34.9066
+    lon: -56.1997
+    address: Plaza Independencia, by the Artigas statue
+    soloScore: 62
+    socialScore: 78
     costLevel: 1
-    costNote: A non-profit club runs it, and the door charge is correspondingly low.
+    costNote: The guide is paid from what walkers hand over at the finish, so carry pesos.
     durationMin: 150
-    bestTime: A Friday or Saturday milonga from about 21:30; confirm the night and hall with the club.
-    whyAlone: The club has kept Uruguay's side of tango going since 1977. The scene is small enough that a new face is noticed and asked to dance.
-    safetyNote: Avenida 18 de Julio, two blocks up, has the night buses and most of the passing taxis.
-    activityId: dancing
-    difficulty: 2
+    bestTime: A weekday morning, after confirming the start and that an English-speaking guide is on.
+    whyAlone: Small groups pass under the citadel gate and down Sarandí, with enough talk of mate and the 1950 World Cup to set the Brazilians among them arguing.
+    safetyNote: Ciudad Vieja empties when its offices shut, so note the way back along Sarandí and take it by day.
 
   - id: montevideo-escaramuza
     name: Escaramuza

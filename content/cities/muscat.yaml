@@ -136,19 +136,19 @@ places:
     activityId: diving
     difficulty: 2
 
-  - id: muscat-trader-vics
-    name: Trader Vic's
+  - id: muscat-omalleys
+    name: O'Malley's Irish Pub
     categoryId: bars
-    interestIds: [cocktails, dancing, live-music]
-    lat: 23.6163
-    lon: 58.4650
-    address: InterContinental Muscat, Al Kharjiyah Street, Shatti Al Qurum
-    soloScore: 54
-    socialScore: 71
-    costLevel: 4
-    costNote: Alcohol duty and hotel service make each rum cocktail the cost of a meal elsewhere.
+    interestIds: [beer, live-sport]
+    lat: 23.5893
+    lon: 58.4122
+    address: Radisson Blu Hotel, Al Kuleiah Street, Al Khuwair
+    soloScore: 55
+    socialScore: 72
+    costLevel: 3
+    costNote: Oman taxes alcohol heavily, so ask when happy hour runs before ordering a pint.
     durationMin: 120
-    hours: Daily 18:00-01:00
-    bestTime: Thursday from 21:00; ring first to check that the Latin band is on.
-    whyAlone: Muscat's expatriates have gathered round this tiki bar for decades, and once the salsa starts, strangers get asked to dance.
-    safetyNote: The drinks are stronger than they taste, and Oman allows drivers no alcohol at all.
+    hours: Daily 18:00-24:00
+    bestTime: A Thursday or a rugby night, outside Ramadan, when hotel bars shut.
+    whyAlone: With pubs found only in hotels, Muscat's foreign residents treat this one as their local, and a match on the screens draws in whoever is at the counter.
+    safetyNote: Being drunk in public is an offence in Oman and drivers are allowed no alcohol, so leave by taxi from the lobby.

@@ -234,9 +234,9 @@ places:
     name: You Should Be Dancing
     categoryId: music
     interestIds: [dancing]
-    lat: 40.7503
-    lon: -73.9947
-    address: 412 Eighth Avenue
+    lat: 40.7447
+    lon: -73.9901
+    address: 37 West 26th Street, second floor
     soloScore: 41
     socialScore: 92
     costLevel: 2
@@ -244,7 +244,7 @@ places:
     durationMin: 180
     bestTime: A swing or salsa party night; check the calendar and arrive for the lesson.
     whyAlone: The studio's parties open with a class in which partners rotate every few minutes, so you have met much of the floor before the social starts.
-    safetyNote: Stay on the avenue when you leave, as the blocks round Penn Station can be edgy after midnight.
+    safetyNote: The street door can be locked at night, so get the entry code from the listing rather than wait on the pavement.
     activityId: dancing
     difficulty: 1
 

@@ -95,22 +95,21 @@ places:
     whyAlone: Growers run their own stalls under the trees by the river, and breakfast is eaten at common tables with neighbours and their dogs.
     safetyNote: The steps down to the sports ground are slick after rain; do not follow the riverbank beyond the stalls.
 
-  - id: san-jose-stiefel-pub
-    name: Stiefel Pub
-    categoryId: bars
-    interestIds: [beer, local-bars]
-    lat: 9.9365
-    lon: -84.0725
-    address: Near the INS tower, Barrio Otoya
-    soloScore: 57
-    socialScore: 73
-    costLevel: 2
-    costNote: A flight of small glasses costs little more than one pint.
-    durationMin: 90
-    hours: Mon-Sat 18:00-24:00
-    bestTime: Thursday after work, when the home brewers are in.
-    whyAlone: One of the first bars to pour only Costa Rican craft beer, it is small and loud, and asking a neighbour about the blackboard gets a long answer.
-    safetyNote: The parks between here and the centre are best avoided after dark, so ride the few blocks.
+  - id: san-jose-free-walking-tour
+    name: San José Free Walking Tour
+    categoryId: history
+    interestIds: [guided-walks, street-art]
+    lat: 9.9355
+    lon: -84.0753
+    address: Around Parque Morazán; the meeting point comes with your booking
+    soloScore: 61
+    socialScore: 78
+    costLevel: 1
+    costNote: It runs on donations, and a suggested amount arrives with the confirmation.
+    durationMin: 150
+    bestTime: The morning after you land, reserved online the night before.
+    whyAlone: Most people give the capital a single day, so the group is full of travellers about to take the same buses to the coast and glad to compare plans.
+    safetyNote: Downtown gutters are deep and often uncovered; look down before you step back for a photograph.
 
   - id: san-jose-castros
     name: Castro's

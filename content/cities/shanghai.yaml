@@ -97,23 +97,6 @@ places:
     whyAlone: Find the sliding shelf in the bar-tools shop and a single stool is often free while couples wait. Working out how to reach the next hidden floor gets neighbours talking.
     safetyNote: The stairs behind the bookcase are dark and steep, and worse after two cocktails.
 
-  - id: shanghai-cs-bar
-    name: C's Bar
-    categoryId: bars
-    interestIds: [local-bars, clubs]
-    lat: 31.2093
-    lon: 121.4197
-    address: 685 Dingxi Lu, Changning
-    soloScore: 45
-    socialScore: 79
-    costLevel: 1
-    costNote: Mixed drinks are about as cheap as Shanghai gets.
-    durationMin: 120
-    hours: Daily 20:00-02:00
-    bestTime: After 22:00 on Friday, when a DJ is wedged into the corner.
-    whyAlone: A graffiti-covered basement warren where students and old hands share whatever seat is going. Dice games spread from one table to the next and can be learnt with fingers alone.
-    safetyNote: It is smoky and maze-like, so note the way out, and prefer bottled beer to the cheapest spirits.
-
   - id: shanghai-fuxing-park
     name: Ballroom dancing in Fuxing Park
     localName: 复兴公园

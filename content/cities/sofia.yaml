@@ -27,12 +27,11 @@ places:
 
   - id: sofia-free-sofia-tour
     name: Free Sofia Tour
-    localName: Съдебна палата
     categoryId: history
     interestIds: [guided-walks, ruins, sacred-sites]
     lat: 42.6955
     lon: 23.3205
-    address: Palace of Justice, bulevard Vitosha 2
+    address: Palace of Justice (Съдебна палата), bulevard Vitosha 2
     soloScore: 61
     socialScore: 77
     costLevel: 1
@@ -45,12 +44,11 @@ places:
 
   - id: sofia-balkan-bites
     name: Balkan Bites food walk
-    localName: Градина „Кристал“
     categoryId: food
     interestIds: [guided-walks, local-classics]
     lat: 42.6948
     lon: 23.3291
-    address: Crystal Garden, by the Stefan Stambolov monument
+    address: Crystal Garden (Градина „Кристал“), by the Stefan Stambolov monument
     soloScore: 59
     socialScore: 84
     costLevel: 2
