@@ -1,5 +1,10 @@
 // Amounts are whole numbers of hundredths, in every currency.
-import { CURRENCIES, LARGE_RATE_CURRENCIES, WHOLE_CURRENCIES } from '../constants/currencies.js';
+import {
+  CURRENCIES,
+  CURRENCY_SIGNS,
+  LARGE_RATE_CURRENCIES,
+  WHOLE_CURRENCIES,
+} from '../constants/currencies.js';
 import { LIMITS } from '../constants/records.js';
 
 export const hasDecimals = (currency) => !WHOLE_CURRENCIES.includes(currency);
@@ -50,38 +55,29 @@ function readings(text) {
   return found;
 }
 
+const onlyDigits = (example) => `Use only digits, like ${example}.`;
+
 function readNumber(text, example) {
   if (/^[-−–]/.test(text)) return { error: 'It must be more than zero.' };
   const found = readings(text);
-  if (!found.length) return { error: `Use only digits, like ${example}.` };
+  if (!found.length) return { error: onlyDigits(example) };
   return /[1-9]/.test(text) ? { found } : { error: 'It must be more than zero.' };
 }
 
-const SIGN = '[A-Z]{3}|[A-Z]{0,2}[$¢-¥֏฿៛₠-₿]';
-const SIGNED = new RegExp(`^(${SIGN})? ?(.*?) ?(${SIGN})?$`);
-// These belong to few enough currencies that a mismatch is a mistake.
-const TELLING_SIGNS = {
-  '€': 'EUR',
-  '£': 'GBP EGP',
-  '¥': 'JPY CNY',
-  $: 'ARS AUD BRL BZD CAD CLP COP CUP DOP FJD HKD JMD MOP MXN NAD NIO NZD PAB SGD TWD USD UYU XCD',
-};
+const SIGNED = /^([^\d.,−–-]*)(.*?)([^\d.,]*)$/;
 
-const isOtherCurrency = (sign, currency) =>
-  /^[A-Z]{3}$/.test(sign) ? sign !== currency : TELLING_SIGNS[sign.at(-1)]?.includes(currency) === false;
+const signsOf = (currency) => [currency, ...(CURRENCY_SIGNS[currency]?.toUpperCase().split(' ') ?? [])];
 
 /** Reads an amount as people type it. Gives `{ hundredths }`, or `{ error }` naming the cause. */
 export function parseAmount(text, currency) {
   const [, before, digits, after] = SIGNED.exec(plainDigits(text).toUpperCase());
-  const sign = before ?? after;
-  if (!digits && !sign) return { error: 'Enter an amount.' };
+  if (!text.trim()) return { error: 'Enter an amount.' };
   const example = hasDecimals(currency) ? '12.50' : '1500';
-  if (sign && isOtherCurrency(sign, currency)) {
-    const known = sign in CURRENCIES || sign.at(-1) in TELLING_SIGNS;
+  const stray = [before.trim(), after.trim()].find((sign) => sign && !signsOf(currency).includes(sign));
+  if (stray) {
+    const isCurrency = Object.keys(CURRENCIES).some((code) => signsOf(code).includes(stray));
     return {
-      error: known
-        ? `That says ${sign}, but the currency is ${currency}.`
-        : `Use only digits, like ${example}.`,
+      error: isCurrency ? `That says ${stray}, but the currency is ${currency}.` : onlyDigits(example),
     };
   }
   const { found, error } = readNumber(digits, example);
