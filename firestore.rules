@@ -72,7 +72,7 @@ service cloud.firestore {
                       'note', 'date', 'createdAt'])
         && isId(d.tripId)
         && isMoney(d.amount, 1) && isCurrency(d.currency)
-        && d.rate is number && d.rate > 0 && d.rate <= 999999999999
+        && d.rate is number && d.rate > 0 && d.rate < 1000000000000
         && isMoney(d.homeAmount, 0) && isCurrency(d.homeCurrency)
         && d.category in ['food', 'stay', 'transport', 'activity', 'other']
         && text(d.note, 0, 200)

@@ -46,6 +46,9 @@ export function createStorage(asyncStorage) {
       return keys.map((key) => decode(texts.get(full(key))));
     },
 
+    /** The stored texts as they are, damaged or not. */
+    readRaw: async (keys) => [...(await readTexts(keys)).values()],
+
     write: (entries) =>
       writeTexts(entries.map(([key, value]) => [full(key), JSON.stringify({ format: FORMAT, value })])),
 

@@ -23,3 +23,10 @@ export const selectSignOuts = (state) => state.account.signOuts;
 export const selectOwner = (state) => selectUser(state)?.uid ?? GUEST;
 export const selectNeedsSignIn = (state) => state.account.needsSignIn;
 export const selectIsSignedIn = (state) => Boolean(selectUser(state)) && !selectNeedsSignIn(state);
+
+/** For work that takes time: gives a check that nobody has signed in or out since this call. */
+export function sameVisit(getState) {
+  const visit = () => `${selectOwner(getState())}/${selectSignOuts(getState())}`;
+  const started = visit();
+  return () => visit() === started;
+}

@@ -1,4 +1,5 @@
-import { selectIsSignedIn, selectOwner } from './account.js';
+import { failure } from '../utils/failures.js';
+import { sameVisit, selectIsSignedIn, selectOwner } from './account.js';
 import { drop, editRecords, put, selectRecord, selectRecords } from './records.js';
 import { selectOnline } from './session.js';
 import { dropEntry, saveInTrip } from './trips.js';
@@ -10,11 +11,17 @@ const photosShownBy = (state, kinds) =>
 export const saveEntry =
   (trip, entry) =>
   async (dispatch, getState, { photoFiles }) => {
-    const changes = [put('journal', { ...entry, tripId: trip.id })];
-    const replaced = selectRecord(getState(), 'journal', entry.id)?.photoId;
-    if (replaced && replaced !== entry.photoId) changes.push(drop('photos', replaced));
-    if (entry.photoId && (await photoFiles.uri(entry.photoId)))
-      changes.push(put('photos', { id: entry.photoId }));
+    const isCurrent = sameVisit(getState);
+    const hasFile = entry.photoId && (await photoFiles.uri(entry.photoId));
+    if (!isCurrent()) throw failure('records/closed');
+    const { photoId: before, updatedAt } = selectRecord(getState(), 'journal', entry.id) ?? {};
+    // In this order, a write cut short leaves no entry without its photo. The photo starts from the
+    // entry's stamp, so that it wins wherever the entry does.
+    const changes = [
+      hasFile && put('photos', { id: entry.photoId, updatedAt }),
+      put('journal', { ...entry, tripId: trip.id }),
+      before && before !== entry.photoId && drop('photos', before),
+    ].filter(Boolean);
     await dispatch(saveInTrip(trip, changes));
     // Only now: on a full disk one write can fail for the entry and still remove the draft.
     await dispatch(editRecords([drop('drafts', entry.id)]));
@@ -27,22 +34,30 @@ export const findPhoto =
   (id) =>
   async (dispatch, getState, { photoFiles, cloudFor }) => {
     const uid = selectOwner(getState());
+    const isCurrent = sameVisit(getState);
     const held = await photoFiles.uri(id);
     if (held || !selectIsSignedIn(getState()) || !selectOnline(getState())) return held;
     const data = await cloudFor(uid).fetchPhoto(id);
-    if (!data || selectOwner(getState()) !== uid) return null;
+    if (!data || !isCurrent()) return null;
     await photoFiles.write(id, data);
     return photoFiles.uri(id);
   };
 
+/** A file may be the only copy, so it goes only when nothing stored on this phone mentions it. */
 export const removeUnusedPhotoFiles =
   () =>
-  async (dispatch, getState, { photoFiles }) => {
-    const ids = await photoFiles.ids();
-    const shown = photosShownBy(getState(), ['journal', 'drafts']);
-    await Promise.all(
-      ids.filter((id) => !shown.has(id) && !selectRecord(getState(), 'photos', id)).map(photoFiles.remove),
-    );
+  async (dispatch, getState, { photoFiles, records }) => {
+    const isCurrent = sameVisit(getState);
+    function unusedOf(ids) {
+      const shown = photosShownBy(getState(), ['journal', 'drafts']);
+      return ids.filter((id) => !shown.has(id) && !selectRecord(getState(), 'photos', id));
+    }
+    const unused = unusedOf(await photoFiles.ids());
+    if (!unused.length) return;
+    const kept = await records.mentionedElsewhere(selectOwner(getState()), unused);
+    if (!isCurrent()) return;
+    // One that can't be removed now is found again next time.
+    await Promise.allSettled(unusedOf(unused.filter((id) => !kept.includes(id))).map(photoFiles.remove));
   };
 
 /**
@@ -53,9 +68,9 @@ export const dropOrphanPhotos =
   () =>
   async (dispatch, getState, { records }) => {
     const shown = photosShownBy(getState(), ['journal']);
-    const orphans = Object.keys(selectRecords('photos')(getState())).filter((id) => !shown.has(id));
-    await records.edit(
-      orphans.map((id) => drop('photos', id)),
-      0,
-    );
+    const tombstones = Object.values(selectRecords('photos')(getState()))
+      .filter(({ id }) => !shown.has(id))
+      .map(({ id, updatedAt }) => put('photos', { id, deleted: true, updatedAt: updatedAt + 1 }));
+    // The user didn't ask for this, and the next sync tries again.
+    await records.merge(tombstones).catch(() => {});
   };

@@ -4,7 +4,7 @@ import { PROFILE_ID, RECORD_KINDS } from '../constants/records.js';
 import { groupBy } from '../utils/collections.js';
 import { describeFailure } from '../utils/failures.js';
 import { plural } from '../utils/text.js';
-import { selectOwner, signedOut } from './account.js';
+import { sameVisit, selectOwner, signedOut } from './account.js';
 import { toastShown } from './session.js';
 
 const initialState = {
@@ -77,7 +77,8 @@ export const openRecords =
   () =>
   async (dispatch, getState, { records }) => {
     const owner = selectOwner(getState());
-    const tell = (action) => selectOwner(getState()) === owner && dispatch(action);
+    const isCurrent = sameVisit(getState);
+    const tell = (action) => isCurrent() && dispatch(action);
     try {
       const { damaged, ...snapshot } = await records.open(owner, (change) => tell(recordsChanged(change)));
       tell(recordsOpened(snapshot));

@@ -1,7 +1,15 @@
-import { ACCOUNT_KEY, selectOwner, selectUser, signedIn, signedOut, signInLapsed } from './account.js';
+import {
+  ACCOUNT_KEY,
+  selectIsSignedIn,
+  selectOwner,
+  selectUser,
+  signedIn,
+  signedOut,
+  signInLapsed,
+} from './account.js';
 import { forgetCities } from './cityLoading.js';
 import { openRecords } from './records.js';
-import { failureShown, toastShown, wokeUp } from './session.js';
+import { failureShown, selectToast, toastDismissed, toastShown, wokeUp } from './session.js';
 
 // Set while we end the session ourselves, so that it isn't taken for a lapse.
 let leaving = false;
@@ -9,8 +17,17 @@ let leaving = false;
 const clearDevice =
   () =>
   async (dispatch, getState, { records, storage }) => {
-    await records.erase(selectOwner(getState()));
-    await storage.remove([ACCOUNT_KEY]);
+    try {
+      await records.erase(selectOwner(getState()));
+      await storage.remove([ACCOUNT_KEY]);
+    } catch (error) {
+      // The session has ended but records remain. They stay usable until the user tries again.
+      dispatch(signInLapsed());
+      await dispatch(openRecords());
+      throw error;
+    }
+    // An Undo left on screen would write the last user's record for the next one.
+    dispatch(toastDismissed(selectToast(getState())?.id));
     dispatch(signedOut());
     await Promise.all([dispatch(forgetCities()), dispatch(openRecords())]);
   };
@@ -34,9 +51,11 @@ export const watchAccount =
   () =>
   (dispatch, getState, { accounts }) =>
     accounts.watch((user) => {
+      if (leaving) return;
       const held = selectUser(getState());
-      if (user && !held) dispatch(takeAccount(user));
-      if (!user && held && !leaving) dispatch(signInLapsed());
+      // A session under another uid can't sync these records, and is no reason to wipe them unasked.
+      if (!user || (held && held.uid !== user.uid)) dispatch(signInLapsed());
+      else if (!selectIsSignedIn(getState())) dispatch(takeAccount(user));
     });
 
 /** `how` is `signIn` or `create`. It rejects with Firebase's error and leaves the user as they were. */

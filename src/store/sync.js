@@ -1,8 +1,21 @@
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import { describeFailure, UNREACHABLE } from '../utils/failures.js';
 import { plural } from '../utils/text.js';
-import { selectIsSignedIn, selectNeedsSignIn, selectOwner, selectUser, signedOut } from './account.js';
-import { selectProfile, selectUnsynced } from './records.js';
+import {
+  sameVisit,
+  selectIsSignedIn,
+  selectNeedsSignIn,
+  selectOwner,
+  selectUser,
+  signedOut,
+} from './account.js';
+import {
+  openRecords,
+  selectProfile,
+  selectRecordsError,
+  selectRecordsStatus,
+  selectUnsynced,
+} from './records.js';
 import { selectOnline, toastShown } from './session.js';
 
 /** Its payload is how many milliseconds to wait first. A later request replaces one that still waits. */
@@ -21,7 +34,8 @@ export const syncSlice = createSlice({
       state.running -= 1;
       state.passes += Number(pulled);
       state.error = error;
-      state.failures = error ? state.failures + 1 : 0;
+      if (error) state.failures += 1;
+      else if (pulled) state.failures = 0;
     },
     /** The user asked, so another failure is worth telling. */
     syncRetried(state) {
@@ -35,11 +49,15 @@ export const { syncEnded, syncRetried } = syncSlice.actions;
 
 export const selectSync = (state) => state.sync;
 
+const selectCanSync = (state) => selectIsSignedIn(state) && selectOnline(state);
+
 /** Set while an account's profile may still be on its way, when the quiz would overwrite it. */
 export const selectProfileWait = createSelector(
-  [selectUser, selectProfile, selectSync, selectOnline],
-  (user, profile, sync, online) =>
-    user && !profile && !sync.passes ? { error: !online || sync.error ? UNREACHABLE : null } : null,
+  [selectUser, selectProfile, selectSync, selectCanSync, selectRecordsError],
+  (user, profile, sync, canSync, recordsError) =>
+    user && !profile && !sync.passes
+      ? { error: recordsError ?? (!canSync || sync.error ? UNREACHABLE : null) }
+      : null,
 );
 
 export function selectSyncStatus(state) {
@@ -71,14 +89,17 @@ async function attempt(records, uid) {
 export const syncNow =
   () =>
   async (dispatch, getState, { records }) => {
-    if (!selectIsSignedIn(getState()) || !selectOnline(getState())) return;
+    if (!selectCanSync(getState())) return;
     const uid = selectOwner(getState());
+    const isCurrent = sameVisit(getState);
     dispatch(syncSlice.actions.syncStarted());
+    if (selectRecordsStatus(getState()) === 'failed') await dispatch(openRecords());
     const outcome = await attempt(records, uid);
-    if (selectOwner(getState()) !== uid) return;
-    dispatch(syncEnded(outcome));
-    // One toast for a run of failures, and none for merely being offline.
-    if (selectSync(getState()).failures === 1 && selectOnline(getState()) && selectIsSignedIn(getState())) {
-      dispatch(toastShown(outcome.error, { label: 'Retry', action: syncRetried() }));
+    if (!isCurrent()) return;
+    // One toast for a run of failures. Going offline halfway is not one of them.
+    const error = selectCanSync(getState()) ? outcome.error : null;
+    dispatch(syncEnded({ ...outcome, error }));
+    if (error && selectSync(getState()).failures === 1) {
+      dispatch(toastShown(error, { label: 'Retry', action: syncRetried() }));
     }
   };

@@ -69,7 +69,8 @@ export function createCloudRecords({ db, uid, photoFiles }) {
         const batch = writeBatch(db);
         for (const { kind, record } of changes) {
           const { id, ...fields } = record;
-          if (kind === 'photos' && !record.deleted) fields.data = await photoFiles.read(id);
+          // The rules refuse a photo without data, so one unreadable file holds up no other.
+          if (kind === 'photos' && !record.deleted) fields.data = await photoFiles.read(id).catch(() => null);
           batch.set(refTo(kind, id), { ...fields, syncedAt: serverTimestamp() });
         }
         await withTimeout(batch.commit(), TIMEOUT_MS.long);

@@ -1,10 +1,17 @@
 import { GUEST } from '../../constants/records.js';
 import { createTurns } from '../../utils/promises.js';
 import { createLedger } from './ledger.js';
-import { isWhole, readRows, removeOwner, rowKey, setAside } from './rows.js';
-import { rewind, syncLedger } from './sync.js';
-
-const OLDEST_STAMP = 1;
+import { rewind } from './pull.js';
+import {
+  isWhole,
+  mentionedElsewhere,
+  OLDEST_STAMP,
+  readRows,
+  removeOwner,
+  rowKey,
+  setAside,
+} from './rows.js';
+import { syncLedger } from './sync.js';
 
 /**
  * Copies, then removes. It runs whenever an account opens, so an upgrade cut short is finished at
@@ -12,7 +19,7 @@ const OLDEST_STAMP = 1;
  */
 async function inheritFromGuest(storage, ledger) {
   const { rows } = await readRows(storage, GUEST);
-  await ledger.inherit(
+  await ledger.merge(
     rows
       .filter(({ kind, record }) => kind !== 'notes' && !record.deleted)
       .map((row) =>
@@ -36,12 +43,26 @@ export function createRecords({ storage, cloudFor, now = Date.now }) {
     await closeLedger(previous);
     const { rows, damagedKeys } = await readRows(storage, owner);
     const ledger = createLedger({ storage, owner, rows, onChange, now });
-    if (damagedKeys.length) {
-      await rewind(ledger);
-      await setAside(storage, owner, damagedKeys);
+    const inTurn = createTurns();
+
+    // The server may still have what was damaged here.
+    let hasGaps = damagedKeys.length > 0;
+    async function askAgainForGaps() {
+      if (hasGaps) await rewind(ledger);
+      hasGaps = false;
     }
+    const sync = () =>
+      inTurn(async () => {
+        await askAgainForGaps();
+        return syncLedger(ledger, cloudFor(owner), now);
+      });
+
+    // On a full disk this has to wait, and the other records open all the same.
+    await askAgainForGaps()
+      .then(() => setAside(storage, owner, damagedKeys))
+      .catch(() => {});
     if (owner !== GUEST) await inheritFromGuest(storage, ledger);
-    return { ledger, damaged: damagedKeys.length, inTurn: createTurns() };
+    return { ledger, damaged: damagedKeys.length, sync };
   }
 
   return {
@@ -57,17 +78,19 @@ export function createRecords({ storage, cloudFor, now = Date.now }) {
       return { ...ledger.snapshot(), damaged };
     },
 
-    edit: async (changes, at) => (await current).ledger.edit(changes, at),
+    edit: async (changes) => (await current).ledger.edit(changes),
+    merge: async (changes) => (await current).ledger.merge(changes),
+    mentionedElsewhere: (owner, ids) => mentionedElsewhere(storage, owner, ids),
 
     /** Gives `{ refused }`, or null if `uid` is not the owner whose records are open. */
     async sync(uid) {
-      const { ledger, inTurn } = await current;
-      return ledger.owner === uid ? inTurn(() => syncLedger(ledger, cloudFor(uid))) : null;
+      const { ledger, sync } = await current;
+      return ledger.owner === uid ? sync() : null;
     },
 
     async erase(owner) {
       await closeLedger(current);
-      await Promise.all([owner, GUEST].map((name) => removeOwner(storage, name)));
+      await removeOwner(storage, owner);
     },
   };
 }

@@ -44,20 +44,23 @@ export function createLedger({ storage, owner, rows: storedRows, onChange, now }
   return {
     owner,
     get: (kind, id) => rows.get(pathOf(kind, id))?.record,
+    all: (kind) => [...rows.values()].filter((row) => row.kind === kind).map(({ record }) => record),
     snapshot: () => ({ changes: [...rows.values()], unsynced: waiting.size }),
     unsynced: () => [...waiting.values()],
     isWaiting: (row) => held(row) === row,
 
-    /** The user's own edits. Each outranks the version it replaces, even if this phone's clock is slow. */
-    edit: (changes, at = now()) =>
-      commit(() =>
-        changes.map(({ kind, record }) =>
-          toSend({ kind, record: { ...record, updatedAt: Math.max(at, heldStamp({ kind, record }) + 1) } }),
-        ),
-      ),
+    /** The user's edits. Even on a slow clock, each outranks the version held and any stamp it carries. */
+    edit: (changes) =>
+      commit(() => {
+        const at = now();
+        return changes.map(({ kind, record }) => {
+          const previous = Math.max(heldStamp({ kind, record }), record.updatedAt ?? 0);
+          return toSend({ kind, record: { ...record, updatedAt: Math.max(at, previous + 1) } });
+        });
+      }),
 
-    /** Records made under another owner, which keep their stamps. */
-    inherit: (changes) =>
+    /** Changes that keep their own stamps, and so give way to any newer version. */
+    merge: (changes) =>
       commit(() => changes.filter((change) => change.record.updatedAt > heldStamp(change)).map(toSend)),
 
     /** The server's versions. It wins a tie, since it has refused or already holds ours. */
