@@ -10,6 +10,9 @@ export const links = {
     if (choice === 'fail') throw new Error('No app takes tel: links');
   },
 
+  policies: () =>
+    ['Privacy policy', 'Terms of use'].map((title) => ({ title, open: () => askSystem('Browser', title) })),
+
   openInMaps: ({ lat, lon, name }) => askSystem('Maps', `${name} at ${lat}, ${lon}`),
 
   async openSettings() {

@@ -2,16 +2,23 @@ import { StyleSheet } from 'react-native';
 import { tint } from '../constants/palettes.js';
 import { RADIUS, SIZE, SPACE } from '../constants/scales.js';
 import { usePalette } from '../hooks/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Inline } from './Layout.js';
 
-/** A line on a tint, with at most one `action`: `{ label, onPress }`. */
+/** A line on a tint, with at most one `action`: `{ label, onPress }`. With a `role` it is spoken too. */
 export function Notice({ text, icon = 'information-outline', tone = 'muted', action, listed, role }) {
   const backgroundColor = tint(usePalette()[tone], 0.09);
+  useAnnouncement(role && text);
   return (
-    <Inline gap="xxs" role={role} style={[styles.notice, listed && styles.listed, { backgroundColor }]}>
+    <Inline
+      gap="xxs"
+      role={role}
+      aria-live={role && 'polite'}
+      style={[styles.notice, listed && styles.listed, { backgroundColor }]}
+    >
       <Icon name={icon} size={18} tone={tone} />
       <AppText variant="meta" tone="soft" style={styles.text}>
         {text}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { PALETTES } from '../constants/palettes.js';
 import { FONTS } from '../constants/scales.js';
@@ -34,6 +34,10 @@ export function Themed({ appearance, children }) {
   const system = useColorScheme();
   const palette = PALETTES[appearance] ?? PALETTES[system] ?? PALETTES.dark;
   const theme = useMemo(() => paperTheme(palette), [palette]);
+  // For what the system draws, such as the keyboard and the date picker. A browser has no such setting.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance in PALETTES ? appearance : 'unspecified');
+  }, [appearance]);
   return (
     <PaletteContext value={palette}>
       <StatusBar style={palette.isDark ? 'light' : 'dark'} />

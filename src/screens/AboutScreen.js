@@ -3,6 +3,7 @@ import { Mark } from '../components/brand/Mark.js';
 import { Card, Section } from '../components/Card.js';
 import { Inline, Stack } from '../components/Layout.js';
 import { Page, Scroller, TopBar } from '../components/Page.js';
+import { PolicyLinks } from '../components/PolicyLinks.js';
 import { useServices } from '../hooks/useServices.js';
 
 const TOPICS = {
@@ -44,6 +45,7 @@ export function AboutScreen() {
             </Card>
           </Section>
         ))}
+        <PolicyLinks />
       </Scroller>
     </Page>
   );

@@ -5,6 +5,7 @@ import { Stack } from '../components/Layout.js';
 import { ErrorNotice, Notice } from '../components/Notice.js';
 import { Footer, Page, Scroller, TopBar } from '../components/Page.js';
 import { PlanCard } from '../components/plans/PlanCard.js';
+import { PolicyLinks } from '../components/PolicyLinks.js';
 import { Row, RowGroup } from '../components/Rows.js';
 import { PLAN_IDS, PLANS } from '../constants/plans.js';
 import { ROUTES } from '../constants/routes.js';
@@ -101,6 +102,7 @@ export function PlansScreen({ navigation, route }) {
               </AppText>
             </Stack>
           )}
+          <PolicyLinks />
         </Scroller>
         {(shop.error || shop.result) && (
           <Footer>

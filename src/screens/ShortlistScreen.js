@@ -44,8 +44,8 @@ function Summary() {
       <PlanEndingNotices />
       <MeetupTonightNotice />
       {walkable && <LocationNotice />}
-      <Inline style={styles.summary}>
-        <AppText role="status" aria-live="polite" aria-label={spoken} variant="meta" tone="muted" fill>
+      <Inline aria-live="polite" style={styles.summary}>
+        <AppText role="status" aria-label={spoken} variant="meta" tone="muted" fill>
           {text}
         </AppText>
         {filtered && (

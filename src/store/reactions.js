@@ -73,10 +73,16 @@ export function addReactions(startListening) {
     await delay(wait);
     dispatch(syncNow());
   });
-  on(syncEnded.match, async ({ payload: { pulled, error } }, { dispatch, getState }) => {
-    if (error) dispatch(syncRequested(backOff(selectSync(getState()).failures)));
-    if (pulled) await dispatch(dropOrphanPhotos());
-  });
+  on(
+    syncEnded.match,
+    async ({ payload: { pulled, error } }, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      if (pulled) dispatch(dropOrphanPhotos());
+      if (!error) return;
+      await delay(backOff(selectSync(getState()).failures));
+      dispatch(syncRequested(0));
+    },
+  );
 
   const letsGoOfPhoto = recordThat(({ kind, record }) => record.deleted && RECORD_KINDS[kind].holdsPhoto);
   follow(

@@ -2,13 +2,18 @@
 // that clock, so that arithmetic on them never meets a clock change or the phone's own zone.
 import { DAY_MIN, DAY_MS, MINUTE_MS, WEEKDAYS } from '../constants/time.js';
 
+// Hermes on iOS may know this zone only by its older name, which every platform accepts.
+const OLDER_NAMES = { 'Asia/Kolkata': 'Asia/Calcutta' };
+
 const zones = new Map();
 
 function zoneFor(timeZone) {
   if (!zones.has(timeZone)) {
     const n = 'numeric';
     const fields = { year: n, month: n, day: n, hour: n, minute: n, hour12: false };
-    zones.set(timeZone, { formatter: new Intl.DateTimeFormat('en-US', { timeZone, ...fields }) });
+    zones.set(timeZone, {
+      formatter: new Intl.DateTimeFormat('en-US', { timeZone: OLDER_NAMES[timeZone] ?? timeZone, ...fields }),
+    });
   }
   return zones.get(timeZone);
 }

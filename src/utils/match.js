@@ -1,3 +1,5 @@
+import { byName } from './text.js';
+
 const TONIGHT_COMPANY = { solo: 15, social: 85 };
 const PACE_MINUTES = { slow: [90, Infinity], medium: [45, 180], fast: [0, 90] };
 
@@ -45,7 +47,7 @@ export function rankPlaces(places, profile, options) {
       (a, b) =>
         b.match - a.match ||
         b.exact - a.exact ||
-        a.place.name.localeCompare(b.place.name, 'en') ||
+        byName(a.place, b.place) ||
         (a.place.id < b.place.id ? -1 : 1),
     );
 }

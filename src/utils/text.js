@@ -36,7 +36,11 @@ export function createSearch(textsOf) {
   };
 }
 
-export const formatCount = (count) => count.toLocaleString('en-US');
+// Kept, because on Hermes toLocaleString and localeCompare build a new one on every call.
+let counts;
+let collator;
+
+export const formatCount = (count) => (counts ??= new Intl.NumberFormat('en-US')).format(count);
 
 export const plural = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;
 
@@ -46,4 +50,4 @@ export const listInWords = (items) =>
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const byName = (a, b) => a.name.localeCompare(b.name, 'en');
+export const byName = (a, b) => (collator ??= new Intl.Collator('en')).compare(a.name, b.name);

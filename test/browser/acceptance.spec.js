@@ -42,7 +42,9 @@ test('3. With company 10 the solo twin ranks first, and Social-leaning reverses 
 });
 
 test('4. Place detail shows solo and social as two numbers and no combined rating', async ({ phone }) => {
-  await replaceContent('cape-town', { places: [aPlace({ soloScore: 91, socialScore: 23, costLevel: 3 })] });
+  await replaceContent('cape-town', {
+    places: [aPlace({ soloScore: 91, socialScore: 23, costLevel: 3, durationMin: 120 })],
+  });
   await phone.startAsGuest({ city: 'Cape Town' });
   await phone.all('place-card').click();
   await expect(phone.find(/^Solo score 91 /, 'group')).toContainText('91');

@@ -83,7 +83,7 @@ test('saving a trip downloads its open cities, and no locked one', async ({ phon
   await phone.tap('Budget');
   await phone.tap('Plan a trip first');
   for (const city of ['Porto', 'Berlin']) {
-    await phone.pick(/^Cities/, city);
+    await phone.pick(/^Cities/, city, 'checkbox');
     await phone.tap('Done');
   }
   await phone.tap('Back');

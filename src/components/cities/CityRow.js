@@ -28,6 +28,7 @@ export const CityRow = memo(function CityRow({ city, locked, stored, onOpen }) {
   );
   return (
     <Row
+      testID="city"
       lead={stamp}
       title={city.name}
       detail={city.countryName}

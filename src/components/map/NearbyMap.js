@@ -22,6 +22,8 @@ import { PinButtons, PinShapes } from './NearbyPins.js';
 function Chart({ places, centre, reach, position, selectedId, buttons, onSelect, size }) {
   const styles = useStyles();
   const [moved, setMoved] = useState(null);
+  // A drag that starts on a pin ends on it too, which must not count as a press.
+  const [dragged, setDragged] = useState(false);
   const home = cameraFor(reach, size);
   const camera = moved ?? home;
   const move = (change) => setMoved((current) => change(current ?? home));
@@ -51,6 +53,8 @@ function Chart({ places, centre, reach, position, selectedId, buttons, onSelect,
     Gesture.Simultaneous(
       Gesture.Pan()
         .runOnJS(true)
+        .onBegin(() => setDragged(false))
+        .onStart(() => setDragged(true))
         .onChange(({ changeX, changeY }) => move((current) => panned(current, changeX, changeY))),
       Gesture.Pinch()
         .runOnJS(true)
@@ -70,7 +74,7 @@ function Chart({ places, centre, reach, position, selectedId, buttons, onSelect,
             <PinShapes pins={pins} dots={dots} selectedId={selectedId} />
             <Bearings camera={camera} size={size} />
           </Svg>
-          <PinButtons pins={pins} onPress={onSelect} />
+          <PinButtons pins={pins} onPress={(place) => (dragged ? setDragged(false) : onSelect(place))} />
         </View>
       </GestureDetector>
       <MapButtons columns={columns} />

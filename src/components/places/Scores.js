@@ -34,6 +34,7 @@ export const ScoreCards = ({ place }) => (
     {Object.entries(SCORES).map(([kind, { label, icon, field, question }]) => (
       <Card
         key={kind}
+        testID="score-card"
         accessible
         role="group"
         aria-label={`${label} score ${place[field]} out of 100. ${scoreBand(kind, place[field])}. ${question}`}

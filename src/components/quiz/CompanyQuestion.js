@@ -35,12 +35,14 @@ export function CompanyQuestion({ value, onChange }) {
           label="More time alone"
           onPress={() => onChange(Math.max(0, value - NUDGE))}
         />
+        {/* The native slider reads only the accessibility props, and the browser's only the aria values. */}
         <Slider
-          aria-label="Company, from alone to social"
+          accessibilityLabel="Company, from alone to social"
+          accessibilityValue={{ text: `${value}, ${title}` }}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={value}
-          aria-valuetext={`${value}, ${title}`}
+
           minimumValue={0}
           maximumValue={100}
           step={5}

@@ -137,10 +137,10 @@ export class Phone {
     await this.tap(name);
   }
 
-  async pick(field, query) {
+  async pick(field, query, role = 'radio') {
     await this.tap(field);
     await this.type('Search', query);
-    await this.tap(new RegExp(query, 'i'), 'radio');
+    await this.tap(new RegExp(query, 'i'), role);
   }
 
   async pickDate(field, date) {
