@@ -20,8 +20,8 @@ export function Choice({ label, icon, hue, on, locked, role = 'checkbox', onPres
       onPress={onPress}
       style={[styles.choice, on && styles.on]}
     >
-      {mark && <Icon name={mark} size={17} tone={tone} />}
-      <AppText tone={locked ? 'muted' : 'text'} style={styles.label}>
+      {mark && <Icon name={mark} size={16} tone={tone} />}
+      <AppText variant="label" tone={locked ? 'muted' : 'text'} style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -89,8 +89,8 @@ const useStyles = themed((palette) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.md + 2,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md - 1,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.border,

@@ -18,6 +18,7 @@ export const PALETTES = {
     paid: '#FF7AB0',
     good: '#5DDB8C',
     warn: '#FFD34D',
+    amber: '#FFC53D',
     danger: '#FF8A80',
     // Ten hues, far enough apart that Android's pin, which keeps only the hue, tells them apart.
     red: '#FF8578',
@@ -50,6 +51,8 @@ export const PALETTES = {
     paid: '#C00A5A',
     good: '#17763A',
     warn: '#875A00',
+    // For bars and dots. A true amber is too pale for text, which takes `warn`.
+    amber: '#D98A00',
     danger: '#BA1F1A',
     red: '#CC2F21',
     orange: '#B85C00',

@@ -43,10 +43,12 @@ export function BudgetScreen({ navigation: { navigate } }) {
     const standing = dayStanding(spent, trip.dailyLimit);
     return (
       <ListHeading title={describeDay(date, today)}>
-        {standing !== 'within' && <StandingBadge standing={standing} />}
-        <AppText variant="label" tone="soft">
-          {formatMoney(spent, trip.currency)}
-        </AppText>
+        <Inline>
+          {standing !== 'within' && <StandingBadge standing={standing} />}
+          <AppText variant="label" tone="soft">
+            {formatMoney(spent, trip.currency)}
+          </AppText>
+        </Inline>
       </ListHeading>
     );
   }

@@ -35,7 +35,7 @@ export function PlansScreen({ navigation, route }) {
     const held = holdsPlan(entitlement[plan], now);
     const product = shop.products.find((one) => one.productId === productId);
     const status = dotted(
-      product && `${product.price} a ${product.period}`,
+      product && !held && `${product.price} a ${product.period}`,
       describeTerm(entitlement[plan], now),
     );
     return (

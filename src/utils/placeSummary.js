@@ -8,7 +8,7 @@ import { dotted } from './text.js';
 export const costSigns = (level) => '$'.repeat(level);
 
 const shortDuration = (minutes) =>
-  minutes < 120 ? `${minutes} min` : `${Number((minutes / 60).toFixed(1))} h`;
+  minutes < 120 ? `${minutes}\u00a0min` : `${Number((minutes / 60).toFixed(1))}\u00a0h`;
 
 export const scoresInWords = ({ soloScore, socialScore }) => `solo ${soloScore}, social ${socialScore}`;
 

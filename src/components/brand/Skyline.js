@@ -14,7 +14,7 @@ const STARS = [
   [372, 118],
   [44, 138],
   [196, 128],
-  [268, 44],
+  [236, 84],
 ];
 const FAR =
   'M0 210h22v-30h26v18h18v-46h8l4-22 4 22h8v58h24v-34h30v22h16v-14a24 24 0 0 1 22-24v-12h4v12a24 24 0 0 1 22 24v20h14v-60l5-18 5 18v60h18v-28h32v16h18v-52h28v62h16v-26h28v20h18V300H0z';
@@ -54,7 +54,7 @@ export const Skyline = () => (
     {STARS.map(([cx, cy], at) => (
       <Circle key={cx} cx={cx} cy={cy} r={at % 3 ? 1 : 1.6} fill={NIGHT.text} opacity={0.7} />
     ))}
-    <Path d="M274 62a22 22 0 1 0 24 28 19 19 0 0 1-24-28z" fill={SKY.moon} />
+    <Path d="M274 44a22 22 0 1 0 24 28 19 19 0 0 1-24-28z" fill={SKY.moon} />
     <Path d={FAR} fill={SKY.far} />
     <Path d={NEAR} fill={SKY.near} />
     {WINDOWS.map(([x, y], at) => (

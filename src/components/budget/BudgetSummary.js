@@ -39,7 +39,7 @@ export function BudgetSummary({ trip: { dailyLimit, currency }, budget, today, o
           <Button kind="quiet" label="Set a daily limit" onPress={onSetLimit} />
         )}
       </Inline>
-      {standing && <Meter thick share={spent / dailyLimit} tone={STANDINGS[standing].tone} />}
+      {standing && <Meter thick share={spent / dailyLimit} tone={STANDINGS[standing].fill} />}
       <Inline wrap top>
         {standing && (
           <Figure

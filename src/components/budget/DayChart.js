@@ -28,7 +28,7 @@ export function DayChart({ trip: { dailyLimit, currency }, budget, today }) {
     const standing = STANDINGS[dayStanding(spent, dailyLimit)];
     const bar = {
       height: Math.max(2, (spent / tallest) * HEIGHT),
-      backgroundColor: palette[spent ? (standing?.tone ?? 'accent') : 'border'],
+      backgroundColor: palette[spent ? (standing?.fill ?? 'accent') : 'border'],
     };
     return (
       <View

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/theme.js';
 import { AppText } from '../AppText.js';
 
-const DOT_TONES = { open: 'good', closing: 'warn', closed: 'outline', unknown: 'border' };
+const DOT_TONES = { open: 'good', closing: 'amber', closed: 'outline', unknown: 'border' };
 const TEXT_TONES = { open: 'soft', closing: 'warn' };
 
 export function OpenStatus({ state, text }) {
