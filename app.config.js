@@ -1,4 +1,4 @@
-import { withGradleProperties } from 'expo/config-plugins.js';
+import { withGradleProperties, withXcodeProject } from 'expo/config-plugins.js';
 
 const APP_ID = 'com.onefarer.app';
 const NIGHT = '#0F1115';
@@ -13,6 +13,13 @@ const withRoomyStorage = (config) =>
       { type: 'property', key, value: '200' },
     ];
     return gradle;
+  });
+
+// With a source map, Hermes leaves its debug tables out of the bytecode. Android's build makes one by default.
+const withSourceMap = (config) =>
+  withXcodeProject(config, (xcode) => {
+    xcode.modResults.addBuildProperty('SOURCEMAP_FILE', '"$(DERIVED_FILE_DIR)/main.jsbundle.map"', 'Release');
+    return xcode;
   });
 
 // `config` arrives with the slug and version of package.json.
@@ -51,6 +58,7 @@ export default ({ config }) => ({
   },
   plugins: [
     withRoomyStorage,
+    withSourceMap,
     // Otherwise a phone set to Arabic or Hebrew mirrors the English screens, and the Nearby view's buttons leave their pins.
     ['expo-localization', { supportsRTL: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NIGHT }],

@@ -79,7 +79,8 @@ function checkBundle(platform, bundle, unshipped) {
 
 await supervise(async () => {
   console.log('Exporting the iOS and Android bundles…');
-  const folder = await exportApp('.', 'phones', PLATFORMS);
+  // As in a release build, the debug tables go to a source map and not into the bytecode.
+  const folder = await exportApp('.', 'phones', PLATFORMS, ['--source-maps']);
   const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json')));
   const unshipped = giveaways();
   for (const platform of PLATFORMS)
