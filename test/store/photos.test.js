@@ -183,7 +183,7 @@ test.each(Array.from({ length: 20 }, (_, at) => at + 1))(
       );
     }
     await reconnect(a, b);
-    await reconnect();
+    for (const phone of [a, b]) await phone.launch();
 
     const entry = a.record('journal', 'evening');
     expect(b.record('journal', 'evening')).toEqual(entry);

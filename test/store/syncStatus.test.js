@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../src/constants/time.js';
+import { editRecords } from '../../src/store/records.js';
 import { selectToast } from '../../src/store/session.js';
 import { selectSyncStatus } from '../../src/store/sync.js';
 import { TIMEOUT_MS } from '../../src/utils/promises.js';
@@ -69,4 +70,12 @@ test('a refused record is reported once and kept, while later edits go through',
   await phone.edit(change('expenses', 'soup'));
   expect(phone.toasts).toEqual(['The server refused 1 change. Your copy is kept on this phone.']);
   expect([phone.idsOf('expenses'), world.idsOf('ana', 'expenses')]).toEqual([['bad', 'soup'], ['soup']]);
+});
+
+test('an edit made during a failing pass does not wait for the back-off', async () => {
+  const release = phone.holdReplies('push');
+  await phone.edit(change('expenses', 'bad', { amount: 0 }));
+  await phone.store.dispatch(editRecords([change('expenses', 'soup')]));
+  await release();
+  expect(world.idsOf('ana', 'expenses')).toEqual(['soup']);
 });

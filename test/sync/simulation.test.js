@@ -30,25 +30,29 @@ function expectNothingLost(seed, { stored, copies, unsynced, edits }) {
   }
 }
 
+async function expectAllToHold(seeds, serverFor) {
+  const happened = new Set();
+  for (const seed of seeds) {
+    const outcome = await runSchedule(seed, serverFor);
+    expectNothingLost(seed, outcome);
+    outcome.happened.forEach((event) => happened.add(event));
+  }
+  expect(happened).toEqual(EVENTS);
+}
+
 describe('in memory', () => {
-  test.each(chunks(SEEDS, 100).map((seeds) => [seeds[0], seeds.at(-1), seeds]))(
-    'three phones and the server end equal, with every newest edit: schedules %i to %i',
-    async (first, last, seeds) => {
-      const happened = new Set();
-      for (const seed of seeds) {
-        const outcome = await runSchedule(seed, (now) => createServer({ now }));
-        expectNothingLost(seed, outcome);
-        outcome.happened.forEach((event) => happened.add(event));
-      }
-      expect(happened).toEqual(EVENTS);
-    },
+  test.each(chunks(SEEDS, 100).map((seeds) => ({ first: seeds[0], last: seeds.at(-1), seeds })))(
+    'three phones and the server end equal, with every newest edit: schedules $first to $last',
+    ({ seeds }) => expectAllToHold(seeds, (now) => createServer({ now })),
   );
 });
 
 describe('against the emulator and the rules', () => {
   const emulator = emulatorServer('sync-simulation');
 
-  test.each([1, 2, 3])('three phones and the server end equal: schedule %i', async (seed) => {
-    expectNothingLost(seed, await runSchedule(seed, () => emulator));
-  });
+  test(
+    'three phones and the server end equal, with every newest edit',
+    () => expectAllToHold([1, 2, 3], () => emulator),
+    3 * MINUTE_MS,
+  );
 });

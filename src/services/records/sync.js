@@ -19,24 +19,24 @@ async function sparePhotosInUse(ledger) {
   );
 }
 
-/** Gives the rows that the server turned down. A refused batch is halved until they are found. */
+/** Gives how many rows the server refuses for good. A refused batch is halved until they are found. */
 async function push(ledger, cloud, batch) {
   const rows = batch.filter(ledger.isWaiting);
-  if (!rows.length) return [];
+  if (!rows.length) return 0;
   if (await cloud.push(rows)) {
     await ledger.confirm(rows);
-    return [];
+    return 0;
   }
   if (rows.length > 1) {
     const [first, second] = chunks(rows, Math.ceil(rows.length / 2));
-    return [...(await push(ledger, cloud, first)), ...(await push(ledger, cloud, second))];
+    return (await push(ledger, cloud, first)) + (await push(ledger, cloud, second));
   }
   // Usually another phone got there first with a newer version.
   const [{ kind, record }] = rows;
   const winner = await cloud.fetch(kind, record.id);
   if (winner) await ledger.receive([{ kind, record: winner }]);
   await sparePhotosInUse(ledger);
-  return rows;
+  return Number(ledger.isWaiting(rows[0]));
 }
 
 // Photos go last, deleted ones too, so that each follows the fate of its entry.
@@ -50,12 +50,7 @@ function batchesOf(rows) {
 export async function syncLedger(ledger, cloud, now) {
   await pull(ledger, cloud, now);
   await sparePhotosInUse(ledger);
-
-  const turnedDown = [];
-  for (const batch of batchesOf(ledger.unsynced())) turnedDown.push(...(await push(ledger, cloud, batch)));
-  const refused = turnedDown.filter(ledger.isWaiting).length;
-
-  // A lost race shows that another phone has written since the pull, and perhaps more than that record.
-  if (refused < turnedDown.length) await pull(ledger, cloud, now);
+  let refused = 0;
+  for (const batch of batchesOf(ledger.unsynced())) refused += await push(ledger, cloud, batch);
   return { refused };
 }

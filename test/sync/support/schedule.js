@@ -10,14 +10,10 @@ const CLOCK_ERRORS = [-10 * MINUTE_MS, 0, 10 * MINUTE_MS];
 const PAUSES = [0, 0, 1, 300, 5000, 40_000, 5 * MINUTE_MS, 10 * MINUTE_MS, 25 * MINUTE_MS];
 const COMMIT_TIMES = [0, 0, 0, 400, 20_000];
 const ACTIONS = weighted({ edit: 8, remove: 3, sync: 7, restart: 2 });
-const FATES = weighted({
-  answered: 30,
-  dropped: 1,
-  replyLost: 1,
-  arrivesLater: 1,
-  slowThere: 2,
-  slowBack: 2,
-});
+const MISHAPS = { dropped: 1, replyLost: 1, arrivesLater: 1, slowThere: 2, slowBack: 2 };
+// A pass needs all five pulls before it pushes, so they mostly get through.
+const READ_FATES = weighted({ ...MISHAPS, answered: 50 });
+const PUSH_FATES = weighted({ ...MISHAPS, answered: 3, overtaken: 4 });
 
 // Few records, so that the phones keep meeting on them. Each edit's text is its own.
 const EDITS = [
@@ -77,13 +73,14 @@ export async function runSchedule(seed, serverFor) {
     await actions[choose(ACTIONS)](pick(phones));
   }
 
-  async function travel(call) {
-    const fate = choose(FATES);
+  async function travel(call, name) {
+    const fate = choose(name === 'push' ? PUSH_FATES : READ_FATES);
     const tookMs = pick(COMMIT_TIMES);
     const send = () => call({ tookMs });
     if (fate === 'arrivesLater') underWay.push(send);
     if (fate === 'dropped' || fate === 'arrivesLater') throw new Error('no answer');
     if (fate === 'slowThere') await step();
+    if (fate === 'overtaken') for (const phone of phones) await actions.sync(phone);
     const reply = await send();
     if (fate === 'slowBack') await step();
     if (fate === 'replyLost') throw new Error('no answer');
@@ -93,7 +90,7 @@ export async function runSchedule(seed, serverFor) {
   for (const phone of phones) {
     // One request at a time, so that a seed plays out the same way whatever the server's speed.
     phone.inTurn = createTurns();
-    phone.network = (call) => phone.inTurn(() => travel(call));
+    phone.network = (call, name) => phone.inTurn(() => travel(call, name));
   }
   for (let count = 0; count < STEPS; count += 1) await step();
 
@@ -116,4 +113,4 @@ export async function runSchedule(seed, serverFor) {
   };
 }
 
-export const EVENTS = new Set([...ACTIONS, ...FATES, 'lostRace']);
+export const EVENTS = new Set([...ACTIONS, ...PUSH_FATES, 'lostRace']);
