@@ -1,14 +1,12 @@
 // Exports the production entry for both phones, and checks each bundle's size and what it holds.
 import { Buffer } from 'node:buffer';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import babel from '@babel/core';
 import { inRoot, supervise } from '../dev/launcher/processes.js';
-import { exportApp } from '../dev/launcher/rig.js';
+import { exportPhoneBundles } from '../dev/launcher/rig.js';
 import { LOGINS, PASSWORD } from '../dev/logins.js';
 import { readCatalogue } from '../scripts/lib/catalogue.js';
 
-const PLATFORMS = ['ios', 'android'];
 const MOST_BYTES = 6_000_000;
 
 /** Every string written in a folder's code. */
@@ -79,10 +77,6 @@ function checkBundle(platform, bundle, unshipped) {
 
 await supervise(async () => {
   console.log('Exporting the iOS and Android bundles…');
-  // As in a release build, the debug tables go to a source map and not into the bytecode.
-  const folder = await exportApp('.', 'phones', PLATFORMS, ['--source-maps']);
-  const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json')));
   const unshipped = giveaways();
-  for (const platform of PLATFORMS)
-    checkBundle(platform, readFileSync(join(folder, fileMetadata[platform].bundle)), unshipped);
+  for (const [platform, bundle] of await exportPhoneBundles()) checkBundle(platform, bundle, unshipped);
 });

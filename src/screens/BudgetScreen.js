@@ -8,6 +8,7 @@ import { DayChart } from '../components/budget/DayChart.js';
 import { ExpenseRow } from '../components/budget/ExpenseRow.js';
 import { StandingBadge } from '../components/budget/standings.js';
 import { Button, IconButton } from '../components/Button.js';
+import { Inline } from '../components/Layout.js';
 import { List, ListHeading } from '../components/List.js';
 import { Notice } from '../components/Notice.js';
 import { Footer, Page, TopBar } from '../components/Page.js';

@@ -63,7 +63,7 @@ export function enteredRate({ currency, homeCurrency, rate, inverted }) {
 /** A stored rate as form fields, the way round that takes fewer digits, as it was most likely typed. */
 export function rateFields(rate) {
   if (!rate) return { rate: '', inverted: false };
-  const digits = (value) => rateText(value).replace(/^[0.]+|\./g, '').length;
+  const digits = (value) => rateText(value).replace(/^[0.]+|\.|0+$/g, '').length;
   const inverted = (digits(1 / rate) - digits(rate) || rate - 1) < 0;
   return { rate: rateText(inverted ? 1 / rate : rate), inverted };
 }
