@@ -20,6 +20,12 @@
   display: none;
 }
 
+/* On a phone a covered screen keeps its size. Without that, its list would draw every row and lose its place. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .system-scrim {
   position: absolute;
   inset: 0;

@@ -43,6 +43,7 @@ export function List({ ref, rows, topFor, underTabs, onRefresh, ...props }) {
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={200}
       maintainVisibleContentPosition={HOLD_SCROLL}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: underTabs ? aboveTabs : aboveSystem }}

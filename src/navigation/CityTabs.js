@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { startTransition, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CrashBoundary } from '../components/CrashBoundary.js';
 import { Page } from '../components/Page.js';
@@ -13,6 +14,8 @@ import { ShortlistScreen } from '../screens/ShortlistScreen.js';
 import { selectCityId } from '../store/preferences.js';
 
 const Tabs = createBottomTabNavigator();
+
+const WARM_UP_MS = 500;
 
 const TABS = [
   { name: ROUTES.shortlist, icon: 'view-agenda', screen: () => ShortlistScreen },
@@ -33,6 +36,13 @@ function renderDock({ state, navigation }) {
 export function CityTabs() {
   const cityId = useSelector(selectCityId);
 
+  // The other tabs are drawn in the background once the Shortlist is up, so a first tap on one is as quick as a second.
+  const [lazy, setLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLazy(false)), WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   // A boundary a tab, so that the emergency numbers stay in reach whatever else breaks.
   const frameTab = ({ navigation, children }) => (
     <CrashBoundary onLeave={() => navigation.navigate(ROUTES.cities)}>
@@ -43,7 +53,11 @@ export function CityTabs() {
   return (
     <Page>
       <CityBar />
-      <Tabs.Navigator tabBar={renderDock} screenLayout={frameTab} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator
+        tabBar={renderDock}
+        screenLayout={frameTab}
+        screenOptions={{ headerShown: false, lazy }}
+      >
         {TABS.map(({ name, screen }) => (
           <Tabs.Screen key={name} name={name} getComponent={screen} />
         ))}

@@ -1,5 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
@@ -26,19 +27,23 @@ export function MapScreen() {
   const dispatch = useDispatch();
   const openPlace = useOpenPlace();
   const { aboveTabs } = useBottomRoom();
-  const [StreetMap] = useState(useServices().getStreetMap);
+  const { getStreetMap } = useServices();
   const city = useSelector(selectCity);
   const { categories } = useSelector(selectIndex);
-  const hasStreets = useSelector(selectOnline) && Boolean(StreetMap);
   const rows = useFocusedSelector(selectShortlist);
   const viewpoint = useFocusedSelector(selectViewpoint);
   const [selectedId, setSelectedId] = useState();
   const [wantsStreets, setWantsStreets] = useState(true);
   const [legendOpen, setLegendOpen] = useState(false);
 
+  // This tab is drawn before it is seen. Only a visit may ask for location or fetch map tiles.
+  const [visited, setVisited] = useState(false);
+  useFocusEffect(useCallback(() => setVisited(true), []));
+  const StreetMap = useMemo(() => visited && getStreetMap(), [getStreetMap, visited]);
+  const hasStreets = useSelector(selectOnline) && Boolean(StreetMap);
   useEffect(() => {
-    dispatch(positionWanted({ ask: true }));
-  }, [dispatch]);
+    if (visited) dispatch(positionWanted({ ask: true }));
+  }, [dispatch, visited]);
 
   const { position } = viewpoint;
   const centre = position ?? city;

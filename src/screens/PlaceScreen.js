@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../components/AppText.js';
 import { BlankState } from '../components/BlankState.js';
@@ -24,6 +25,8 @@ function PlaceDetail({ cityId, placeId }) {
   const { openInMaps } = useHandOff();
   const saved = useSelector((state) => Boolean(selectRecord(state, 'saved', placeId)));
   const { place, summary, reasons, week, activity } = usePlace(cityId, placeId);
+  // What lies below the first screenful is drawn a moment later, so that the tap is answered sooner.
+  const isSettled = useDeferredValue(true, false);
   if (!place) {
     return (
       <BlankState
@@ -58,14 +61,18 @@ function PlaceDetail({ cityId, placeId }) {
           </Section>
         )}
         <PlaceNotes place={place} activity={activity} />
-        <MatchReasons lines={reasons} />
-        <WeekHours place={place} week={week} />
-        <GettingThere
-          place={place}
-          walk={summary.walk}
-          onOpenMaps={() => openInMaps(place)}
-          onShowDriver={showDriver}
-        />
+        {isSettled && (
+          <>
+            <MatchReasons lines={reasons} />
+            <WeekHours place={place} week={week} />
+            <GettingThere
+              place={place}
+              walk={summary.walk}
+              onOpenMaps={() => openInMaps(place)}
+              onShowDriver={showDriver}
+            />
+          </>
+        )}
       </Scroller>
       <Footer>
         <Inline top>
