@@ -27,7 +27,7 @@ export function MapScreen() {
   const dispatch = useDispatch();
   const openPlace = useOpenPlace();
   const { aboveTabs } = useBottomRoom();
-  const { getStreetMap } = useServices();
+  const [StreetMap] = useState(useServices().getStreetMap);
   const city = useSelector(selectCity);
   const { categories } = useSelector(selectIndex);
   const rows = useFocusedSelector(selectShortlist);
@@ -39,8 +39,7 @@ export function MapScreen() {
   // This tab is drawn before it is seen. Only a visit may ask for location or fetch map tiles.
   const [visited, setVisited] = useState(false);
   useFocusEffect(useCallback(() => setVisited(true), []));
-  const StreetMap = useMemo(() => visited && getStreetMap(), [getStreetMap, visited]);
-  const hasStreets = useSelector(selectOnline) && Boolean(StreetMap);
+  const hasStreets = useSelector(selectOnline) && visited && Boolean(StreetMap);
   useEffect(() => {
     if (visited) dispatch(positionWanted({ ask: true }));
   }, [dispatch, visited]);
