@@ -10,7 +10,7 @@ export function Badge({ label, icon, tone }) {
   return (
     <Inline gap="xs" style={[styles.badge, { backgroundColor: tint(usePalette()[tone], 0.09) }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <AppText variant="caption" tone={tone}>
+      <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
     </Inline>

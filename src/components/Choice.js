@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { tint } from '../constants/palettes.js';
 import { RADIUS, SIZE, SPACE } from '../constants/scales.js';
 import { themed } from '../hooks/theme.js';
@@ -53,7 +54,7 @@ export function ChoiceCard({ label, detail, lead, on, onPress }) {
   );
 }
 
-/** An answer as half a row, for a grid. */
+/** An answer as half a row of a grid, or a whole one when text is large. */
 export function ChoiceTile({ label, icon, hue, on, onPress }) {
   const styles = useStyles();
   return (
@@ -62,10 +63,14 @@ export function ChoiceTile({ label, icon, hue, on, onPress }) {
       aria-checked={on}
       label={label}
       onPress={onPress}
-      style={[styles.tile, on && styles.on]}
+      style={[
+        styles.tile,
+        { minWidth: Math.min(280, 136 * useWindowDimensions().fontScale) },
+        on && styles.on,
+      ]}
     >
       <Tile icon={on ? 'check' : icon} hue={on ? 'accent' : hue} size={40} />
-      <AppText variant="label" style={styles.tileLabel}>
+      <AppText variant="label" fill>
         {label}
       </AppText>
     </Card>
@@ -77,13 +82,13 @@ const useStyles = themed((palette) => ({
     flexGrow: 1,
     flexBasis: '45%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     gap: SPACE.sm,
     paddingLeft: 10,
     paddingRight: SPACE.xs,
   },
-  tileLabel: { flex: 1, minWidth: 72 },
+
   choice: {
     minHeight: SIZE.target,
     maxWidth: '100%',

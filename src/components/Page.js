@@ -29,7 +29,7 @@ export function TopBar({ title, lead, onBack, children }) {
       <View style={styles.lead}>
         {lead}
         {title && (
-          <AppText variant="figure" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText variant="figure" role="heading" numberOfLines={1}>
             {title}
           </AppText>
         )}

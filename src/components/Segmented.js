@@ -33,7 +33,7 @@ export function Segmented({ label, options, value, onChange }) {
             variant={narrow ? 'caption' : 'label'}
             tone={at === index ? 'card' : 'soft'}
             centred
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={narrow ? 1.15 : 1.3}
           >
             {option.label}
           </AppText>

@@ -18,7 +18,7 @@ export function ShowCardScreen({ navigation, route }) {
           variant="display"
           lang={language}
           accessibilityLanguage={language}
-          maxFontSizeMultiplier={1.2}
+
           style={{ fontSize, lineHeight: fontSize * 1.5, letterSpacing: 0 }}
         >
           {headline}

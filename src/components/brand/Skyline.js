@@ -54,7 +54,7 @@ export const Skyline = () => (
     {STARS.map(([cx, cy], at) => (
       <Circle key={cx} cx={cx} cy={cy} r={at % 3 ? 1 : 1.6} fill={NIGHT.text} opacity={0.7} />
     ))}
-    <Path d="M274 44a22 22 0 1 0 24 28 19 19 0 0 1-24-28z" fill={SKY.moon} />
+    <Path d="M274 40a22 22 0 1 0 24 28 19 19 0 0 1-24-28z" fill={SKY.moon} />
     <Path d={FAR} fill={SKY.far} />
     <Path d={NEAR} fill={SKY.near} />
     {WINDOWS.map(([x, y], at) => (

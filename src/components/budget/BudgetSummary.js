@@ -30,7 +30,7 @@ export function BudgetSummary({ trip: { dailyLimit, currency }, budget, today, o
         <StandingBadge standing={standing} />
       </Inline>
       <Inline wrap style={standing ? styles.spent : styles.apart}>
-        <AppText variant="display" maxFontSizeMultiplier={1.2} style={styles.shrink}>
+        <AppText variant="display" style={styles.shrink}>
           {money(spent)}
         </AppText>
         {standing ? (

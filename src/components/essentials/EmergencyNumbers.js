@@ -33,9 +33,7 @@ export function EmergencyNumbers({ numbers, onCall }) {
               </AppText>
             </Inline>
             <Inline gap="none" wrap style={styles.line}>
-              <AppText variant={isLong ? 'question' : 'display'} maxFontSizeMultiplier={1.3}>
-                {number}
-              </AppText>
+              <AppText variant={isLong ? 'question' : 'display'}>{number}</AppText>
               <Tile icon="phone" hue="danger" size={36} />
             </Inline>
           </Card>

@@ -49,7 +49,8 @@ const BudgetAnswers = (props) => (
 );
 
 const CategoryAnswers = ({ index, value, onChange }) => (
-  <Inline wrap>
+  <Inline wrap top>
+    {' '}
     {index.categories.map(({ id, name }) => (
       <ChoiceTile
         key={id}

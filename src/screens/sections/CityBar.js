@@ -27,7 +27,12 @@ export function CityBar() {
   const switcher = (
     <Tappable label={`${name}, ${status}. Change city`} onPress={() => navigation.navigate(ROUTES.cities)}>
       <Inline gap="xxs">
-        <AppText variant="figure" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <AppText
+          variant={name.length > 12 ? 'section' : 'figure'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.name}
+        >
           {name}
         </AppText>
         <Icon name="chevron-down" size={22} tone="accent" />

@@ -70,7 +70,7 @@ export function LocationNotice() {
       action: { label: 'Find me', onPress: locate },
     },
     denied: {
-      text: 'Location is off, so walking distances are hidden.',
+      text: 'Location is off, so walks are hidden.',
       action: { label: 'Settings', spoken: 'Open location settings', onPress: links.openSettings },
     },
     locating: { text: 'Finding where you are…' },
