@@ -33,6 +33,7 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      'import/named': 'error',
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -12,6 +12,7 @@ import { links } from './src/services/device/links.js';
 import { location } from './src/services/device/location.js';
 import { photoFiles } from './src/services/device/photoFiles.js';
 import { sharing } from './src/services/device/sharing.js';
+import { clearTemporaryFiles } from './src/services/device/temporaryFiles.js';
 import { connectFirebase } from './src/services/firebase/connection.js';
 import { createServices } from './src/services/index.js';
 import { Unconfigured } from './src/Unconfigured.js';
@@ -26,6 +27,7 @@ const services = createServices({
   storefront: null,
   device: {
     calendar,
+    clearTemporaryFiles,
     connectivity,
     links,
     location,

@@ -20,6 +20,7 @@ const services = createServices({
   storefront,
   device: {
     calendar,
+    clearTemporaryFiles: async () => {},
     connectivity,
     links,
     location,

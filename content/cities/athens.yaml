@@ -1,4 +1,5 @@
 name: Athens
+otherNames: Athina
 countryCode: GR
 region: europe
 lat: 37.9765

@@ -1,4 +1,5 @@
 name: Bangkok
+otherNames: Krung Thep
 countryCode: TH
 region: asia
 lat: 13.7420

@@ -1,4 +1,5 @@
 name: Beijing
+otherNames: Peking
 countryCode: CN
 region: asia
 lat: 39.9240

@@ -1,4 +1,5 @@
 name: Belgrade
+otherNames: Beograd
 countryCode: RS
 region: europe
 lat: 44.816

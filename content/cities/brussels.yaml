@@ -1,4 +1,5 @@
 name: Brussels
+otherNames: Bruxelles, Brussel
 countryCode: BE
 region: europe
 lat: 50.85

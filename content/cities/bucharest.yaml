@@ -1,4 +1,5 @@
 name: Bucharest
+otherNames: București
 countryCode: RO
 region: europe
 lat: 44.432

@@ -1,4 +1,5 @@
 name: Busan
+otherNames: Pusan
 countryCode: KR
 region: asia
 lat: 35.1500

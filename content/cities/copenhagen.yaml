@@ -1,4 +1,5 @@
 name: Copenhagen
+otherNames: København
 countryCode: DK
 region: europe
 lat: 55.6786

@@ -1,4 +1,5 @@
 name: Cusco
+otherNames: Cuzco
 countryCode: PE
 region: south-america
 lat: -13.5168

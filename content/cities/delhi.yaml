@@ -1,4 +1,5 @@
 name: Delhi
+otherNames: New Delhi
 countryCode: IN
 region: asia
 lat: 28.6315

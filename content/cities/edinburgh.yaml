@@ -1,4 +1,5 @@
 name: Edinburgh
+otherNames: Scotland
 countryCode: GB
 region: europe
 lat: 55.952

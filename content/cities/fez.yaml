@@ -1,4 +1,5 @@
 name: Fez
+otherNames: Fès
 countryCode: MA
 region: africa
 lat: 34.0617

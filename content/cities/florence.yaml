@@ -1,4 +1,5 @@
 name: Florence
+otherNames: Firenze
 countryCode: IT
 region: europe
 lat: 43.7714

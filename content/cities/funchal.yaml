@@ -1,4 +1,5 @@
 name: Funchal
+otherNames: Madeira
 countryCode: PT
 region: europe
 lat: 32.6482

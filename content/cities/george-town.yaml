@@ -1,4 +1,5 @@
 name: George Town
+otherNames: Penang
 countryCode: MY
 region: asia
 lat: 5.4175

@@ -1,4 +1,5 @@
 name: Havana
+otherNames: La Habana
 countryCode: CU
 region: central-america-caribbean
 lat: 23.1375

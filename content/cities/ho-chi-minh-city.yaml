@@ -1,4 +1,5 @@
 name: Ho Chi Minh City
+otherNames: Saigon, HCMC
 countryCode: VN
 region: asia
 lat: 10.7755

@@ -1,4 +1,5 @@
 name: Hobart
+otherNames: Tasmania
 countryCode: AU
 region: oceania
 lat: -42.879

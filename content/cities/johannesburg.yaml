@@ -1,4 +1,5 @@
 name: Johannesburg
+otherNames: Joburg
 countryCode: ZA
 region: africa
 lat: -26.1700

@@ -1,4 +1,5 @@
 name: Kraków
+otherNames: Cracow
 countryCode: PL
 region: europe
 lat: 50.061

@@ -1,4 +1,5 @@
 name: Kuala Lumpur
+otherNames: KL
 countryCode: MY
 region: asia
 lat: 3.1460

@@ -1,4 +1,5 @@
 name: Lisbon
+otherNames: Lisboa
 countryCode: PT
 region: europe
 lat: 38.7139

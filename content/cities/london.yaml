@@ -1,4 +1,5 @@
 name: London
+otherNames: England
 countryCode: GB
 region: europe
 lat: 51.509

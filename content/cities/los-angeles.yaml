@@ -1,4 +1,5 @@
 name: Los Angeles
+otherNames: LA
 countryCode: US
 region: north-america
 lat: 34.052

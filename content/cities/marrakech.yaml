@@ -1,4 +1,5 @@
 name: Marrakech
+otherNames: Marrakesh
 countryCode: MA
 region: africa
 lat: 31.6258

@@ -1,4 +1,5 @@
 name: Mexico City
+otherNames: Ciudad de México, CDMX
 countryCode: MX
 region: north-america
 lat: 19.4270

@@ -1,4 +1,5 @@
 name: Milan
+otherNames: Milano
 countryCode: IT
 region: europe
 lat: 45.464

@@ -1,4 +1,5 @@
 name: Mumbai
+otherNames: Bombay
 countryCode: IN
 region: asia
 lat: 18.9330

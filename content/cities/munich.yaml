@@ -1,4 +1,5 @@
 name: Munich
+otherNames: München
 countryCode: DE
 region: europe
 lat: 48.137

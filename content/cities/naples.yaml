@@ -1,4 +1,5 @@
 name: Naples
+otherNames: Napoli
 countryCode: IT
 region: europe
 lat: 40.8476

@@ -1,4 +1,5 @@
 name: New Orleans
+otherNames: NOLA
 countryCode: US
 region: north-america
 lat: 29.9575

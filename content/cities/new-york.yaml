@@ -1,4 +1,5 @@
 name: New York
+otherNames: New York City, NYC
 countryCode: US
 region: north-america
 lat: 40.7359

@@ -1,4 +1,5 @@
 name: Palermo
+otherNames: Sicily
 countryCode: IT
 region: europe
 lat: 38.1157

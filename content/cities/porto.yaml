@@ -1,4 +1,5 @@
 name: Porto
+otherNames: Oporto
 countryCode: PT
 region: europe
 lat: 41.1466

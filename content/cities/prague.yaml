@@ -1,4 +1,5 @@
 name: Prague
+otherNames: Praha
 countryCode: CZ
 region: europe
 lat: 50.088

@@ -1,4 +1,5 @@
 name: Rome
+otherNames: Roma
 countryCode: IT
 region: europe
 lat: 41.8959

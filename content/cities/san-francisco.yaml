@@ -1,4 +1,5 @@
 name: San Francisco
+otherNames: SF
 countryCode: US
 region: north-america
 lat: 37.7880

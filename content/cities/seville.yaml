@@ -1,4 +1,5 @@
 name: Seville
+otherNames: Sevilla
 countryCode: ES
 region: europe
 lat: 37.3886

@@ -1,4 +1,5 @@
 name: Siem Reap
+otherNames: Angkor
 countryCode: KH
 region: asia
 lat: 13.3555

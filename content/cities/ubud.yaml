@@ -1,4 +1,5 @@
 name: Ubud
+otherNames: Bali
 countryCode: ID
 region: asia
 lat: -8.51

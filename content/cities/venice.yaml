@@ -1,4 +1,5 @@
 name: Venice
+otherNames: Venezia
 countryCode: IT
 region: europe
 lat: 45.4380

@@ -1,4 +1,5 @@
 name: Vienna
+otherNames: Wien
 countryCode: AT
 region: europe
 lat: 48.208

@@ -1,4 +1,5 @@
 name: Warsaw
+otherNames: Warszawa
 countryCode: PL
 region: europe
 lat: 52.23

@@ -1,4 +1,5 @@
 name: Washington
+otherNames: DC
 countryCode: US
 region: north-america
 lat: 38.895

@@ -1,4 +1,5 @@
 name: Yogyakarta
+otherNames: Jogja, Java
 countryCode: ID
 region: asia
 lat: -7.801

@@ -1,4 +1,5 @@
 name: Zanzibar
+otherNames: Stone Town
 countryCode: TZ
 region: africa
 lat: -6.1622

@@ -21,6 +21,7 @@ const LOCATIONS = {
 const STORE_EVENTS = {
   'Let plans lapse now': ['lapse'],
   'Let plans lapse in 20 s': ['lapse', { inSeconds: 20 }],
+  'Renew plans': ['renew'],
   'Approve pending purchases': ['settle'],
   'Take the store down': ['outage', { on: true }],
   'Bring the store back': ['outage', { on: false }],
@@ -53,17 +54,13 @@ function Switch({ label, name, options }) {
   );
 }
 
-// A test login bought its plans under a store account of its own name.
-const signedInEmail = () => JSON.parse(localStorage.getItem('onefarer/account'))?.value.email;
-
 export function Panel() {
   const [report, setReport] = useState('');
 
   async function tellStore(action, data) {
     setReport('Working…');
     try {
-      for (const storeAccount of [switches().storeAccount, signedInEmail()].filter(Boolean))
-        await callStore(action, { ...data, storeAccount });
+      await callStore(action, data);
       returnToApp();
       setReport('Done.');
     } catch (error) {

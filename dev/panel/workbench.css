@@ -21,7 +21,7 @@
 }
 
 /* On a phone a covered screen keeps its size. Without that, its list would draw every row and lose its place. */
-.phone [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+.phone [aria-hidden='true']:has(> * button) {
   display: flex !important;
   visibility: hidden;
 }

@@ -1,8 +1,10 @@
+import { PLANS } from '../../src/constants/plans.js';
 import { callEmulator } from '../callable.js';
+import { LOGINS } from '../logins.js';
 import { switches } from '../switches.js';
 import { askSystem } from './systemSheet.js';
 
-const PRICES = { 'onefarer.wanderer.monthly': '€4.99', 'onefarer.insider.monthly': '€2.99' };
+const PRICES = { [PLANS.wanderer.productId]: '€4.99', [PLANS.insider.productId]: '€2.99' };
 const BUTTONS = {
   purchased: 'Pay',
   pending: 'Leave pending',
@@ -10,8 +12,14 @@ const BUTTONS = {
   cancelled: 'Cancel',
 };
 
+// A test login has a store account of its own name, under which it bought its plans.
+function storeAccount() {
+  const email = JSON.parse(localStorage.getItem('onefarer/account'))?.value.email;
+  return LOGINS.some((login) => login.email === email) ? email : switches().storeAccount;
+}
+
 export const callStore = (action, data) =>
-  callEmulator(switches().ports, 'devStore', { action, storeAccount: switches().storeAccount, ...data });
+  callEmulator(switches().ports, 'devStore', { action, storeAccount: storeAccount(), ...data });
 
 export const storefront = {
   getProducts: async (productIds) =>

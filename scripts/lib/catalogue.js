@@ -1,3 +1,4 @@
+import { CITY_COLLECTIONS, INDEX_COLLECTIONS } from '../../src/utils/content.js';
 import { cityEssentials, readCountries, readPhrasebooks } from './essentials.js';
 import { parseHours } from './hoursLine.js';
 import { findBrokenLinks } from './integrity.js';
@@ -7,8 +8,7 @@ import * as schemas from './schemas.js';
 import { listYamlFiles, readYamlFile } from './yamlFile.js';
 
 export const CONTENT_FOLDER = 'content';
-export const CITY_LISTS = ['places', 'meetups', 'emergency', 'phrases'];
-export const COLLECTIONS = ['cities', 'categories', 'interests', 'activities', ...CITY_LISTS];
+export const COLLECTIONS = [...INDEX_COLLECTIONS, ...CITY_COLLECTIONS];
 
 function readCity(source, cityId, countries, phrasebooks, problems) {
   const readList = (name, schema) =>

@@ -1,5 +1,6 @@
 // The kinds of field that the schemas are built from. Each turns an editor's text into its stored type.
 import * as yup from 'yup';
+import { isDate } from '../../src/utils/clock.js';
 import { padTime, TIME } from './hoursLine.js';
 import { didYouMean } from './problems.js';
 
@@ -38,8 +39,7 @@ export const id = () => matching('letters, digits and hyphens', /^[a-z\d][a-z\d-
 
 export const time = () => matching('a time on the 24-hour clock, such as 19:30', TIME, padTime);
 
-export const date = () =>
-  textThat('a date written YYYY-MM-DD', (value) => new Date(value).toJSON()?.slice(0, 10) === value);
+export const date = () => textThat('a date written YYYY-MM-DD', isDate);
 
 const toNumber = (typed) => (/^[-−–+]?\d+(\.\d+)?$/.test(typed) ? Number(typed.replace(/[−–]/, '-')) : NaN);
 

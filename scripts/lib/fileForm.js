@@ -1,7 +1,7 @@
 import { tidy } from './fields.js';
 import { formatHours } from './hoursLine.js';
 
-/** Stands for a value that the console can hold and a file cannot, such as a map or a timestamp. */
+/** Stands for a value that the console can hold and a file cannot, such as a map. */
 export const UNWRITABLE = Symbol('unwritable');
 
 const isPlain = (value) => ['string', 'number', 'boolean'].includes(typeof value);
@@ -13,6 +13,7 @@ const isShift = (shift) =>
 
 function asTyped(field, value) {
   if (isPlain(value)) return tidy(String(value));
+  if (field === 'checkedAt' && value?.toDate) return value.toDate().toISOString().slice(0, 10);
   if (!Array.isArray(value)) return UNWRITABLE;
   if (field === 'hours') return value.every(isShift) ? formatHours(value) : UNWRITABLE;
   return value.every(isPlain) ? value.map((item) => asTyped(field, item)) : UNWRITABLE;

@@ -1,4 +1,5 @@
-const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+import { WEEKDAYS } from '../../src/constants/time.js';
+
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
 const EXAMPLE = 'as in "Mon-Fri 09:00-17:00; Sat 10:00-14:00"';
 
@@ -9,7 +10,9 @@ export const padTime = (text) =>
 export const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 function parseDay(name) {
-  const index = DAYS.findIndex((day) => name.length > 1 && day.toLowerCase().startsWith(name.toLowerCase()));
+  const index = WEEKDAYS.findIndex(
+    (day) => name.length > 1 && day.toLowerCase().startsWith(name.toLowerCase()),
+  );
   if (index < 0)
     throw new Error(`"${name}" is not a day: use Mon to Sun or Daily, and leave closed days out`);
   return index + 1;
@@ -67,7 +70,7 @@ export function parseHours(line) {
 function formatDays(days) {
   const has = (day) => days.map(Number).includes(day);
   if (WEEK.every(has)) return 'Daily';
-  const name = (day) => DAYS[day - 1].slice(0, 3);
+  const name = (day) => WEEKDAYS[day - 1].slice(0, 3);
   return WEEK.filter((day) => has(day) && (day === 1 || !has(day - 1)))
     .map((first) => {
       const last = WEEK.find((day) => day >= first && (day === 7 || !has(day + 1)));

@@ -1,15 +1,14 @@
 // Faults that only show between fields or records. Like a malformed field, each of them blocks publishing.
+import { dayOfDate, weekdayName } from '../../src/utils/clock.js';
+import { CITY_RADIUS_M, metresBetween } from '../../src/utils/geo.js';
 import { occurrenceDates } from '../../src/utils/recurrence.js';
 import { didYouMean, problemAt } from './problems.js';
 
 // Room for a day trip, yet tight enough to catch a lost minus sign or a wrong degree.
-const MAX_KM_FROM_CENTRE = 60;
-
-const kilometres = (a, b) =>
-  Math.hypot(a.lat - b.lat, (a.lon - b.lon) * Math.cos((a.lat * Math.PI) / 180)) * 111.2;
+const MAX_KM_FROM_CENTRE = CITY_RADIUS_M / 1000;
 
 function* pinFaults(doc, city) {
-  const km = Math.round(kilometres(city, doc));
+  const km = Math.round(metresBetween(city, doc) / 1000);
   if (km > MAX_KM_FROM_CENTRE) {
     yield [
       'lat',
@@ -51,7 +50,7 @@ const FAULTS = {
     const { startDate, rrule } = meetup;
     yield* pinFaults(meetup, city);
     if (!occurrenceDates(meetup, city.timezone, startDate, startDate).includes(startDate)) {
-      const weekday = new Date(startDate).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+      const weekday = weekdayName(dayOfDate(startDate));
       yield ['startDate', `${rrule} does not fall on ${startDate}, a ${weekday}`];
     }
   },

@@ -19,7 +19,7 @@ export const formatProblems = (problems) =>
 const letterPairs = (word) =>
   [...` ${word.toLowerCase()}`].map((letter, i, all) => letter + (all[i + 1] ?? ' '));
 
-/** ` Did you mean "…"?` when one of `known` is spelt much like `word`. */
+/** `; did you mean "…"?` when one of `known` is spelt much like `word`. */
 export function didYouMean(word, known) {
   const typed = letterPairs(word);
   const likeness = (candidate) => {

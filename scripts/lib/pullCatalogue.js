@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { CITY_LISTS, CONTENT_FOLDER, readCatalogue } from './catalogue.js';
+import { CITY_COLLECTIONS } from '../../src/utils/content.js';
+import { CONTENT_FOLDER, readCatalogue } from './catalogue.js';
 import { compare, readValidCatalogue } from './compare.js';
 import { id as idField } from './fields.js';
 import { fileForm, UNWRITABLE } from './fileForm.js';
@@ -15,7 +16,7 @@ function obstacle(folder, { collection, id, live }, typed) {
   if (collection === 'cities' && !live) return `delete ${cityFile(id)} yourself, as its places go with it`;
   const hasCity = () =>
     idField().isValidSync(typed.cityId) && existsSync(join(folder, cityFile(typed.cityId)));
-  if (live && CITY_LISTS.includes(collection) && !hasCity())
+  if (live && CITY_COLLECTIONS.includes(collection) && !hasCity())
     return 'its cityId names no city; mend it in the console';
   return undefined;
 }

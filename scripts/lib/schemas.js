@@ -54,6 +54,7 @@ export const country = record({
 
 export const city = record({
   name: text(),
+  otherNames: text().optional(),
   countryCode: matching('two capitals such as PT', /^[A-Z]{2}$/),
   countryName: text().optional(),
   currency: currency().optional(),

@@ -2,7 +2,7 @@
 // into its city's own file, since the other cities that share the original were not edited.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { CITY_LISTS } from './catalogue.js';
+import { CITY_COLLECTIONS } from '../../src/utils/content.js';
 import * as schemas from './schemas.js';
 import { appendRecord, printRecord, removeRecord, setField } from './yamlEdit.js';
 import { cityFile, parseYaml } from './yamlFile.js';
@@ -62,7 +62,7 @@ export function writeBack(folder, record, fields, values) {
     return;
   }
 
-  const list = CITY_LISTS.includes(collection) ? [collection] : [];
+  const list = CITY_COLLECTIONS.includes(collection) ? [collection] : [];
   const homeOf = (doc) => doc && join(folder, list.length ? cityFile(doc.cityId) : `${collection}.yaml`);
   const [from, to] = [homeOf(files), homeOf(values)];
   if (to) editFile(to, (source) => put(source, list, record, fields, { ...values, cityId: undefined }));

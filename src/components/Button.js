@@ -7,7 +7,7 @@ import { Tappable } from './Tappable.js';
 
 const TONES = { primary: 'onAccent', paid: 'card', secondary: 'text', quiet: 'accent', danger: 'danger' };
 
-export function Button({ label, spoken = label, kind = 'primary', icon, busy, fill, onPress }) {
+export function Button({ label, spoken = label, kind = 'primary', icon, busy, disabled, fill, onPress }) {
   const styles = useStyles();
   const palette = usePalette();
   const tone = TONES[kind];
@@ -15,7 +15,7 @@ export function Button({ label, spoken = label, kind = 'primary', icon, busy, fi
     <Tappable
       label={spoken}
       aria-busy={busy}
-      disabled={busy}
+      disabled={busy || disabled}
       onPress={() => onPress()}
       style={[styles.button, styles[kind], fill && styles.fill]}
     >

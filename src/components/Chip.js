@@ -7,15 +7,17 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Tappable } from './Tappable.js';
 
-/** A filter, filled solid when on. Without a `count` it opens more choices. `onPress` gets its `value`. */
+/** A filter, filled solid when on. Without a `value` it is a plain button. `onPress` gets its `value`. */
 export const Chip = memo(function Chip({ value, label, count, icon, hue, on, onPress }) {
   const styles = useStyles();
-  const semantics =
-    count === undefined
-      ? { label }
-      : { role: 'checkbox', 'aria-checked': on, label: `${label}, ${plural(count, 'place')}` };
+  const spoken = count === undefined ? label : `${label}, ${plural(count, 'place')}`;
   return (
-    <Tappable {...semantics} onPress={() => onPress(value)} style={styles.target}>
+    <Tappable
+      {...(value && { role: 'checkbox', 'aria-checked': on })}
+      label={spoken}
+      onPress={() => onPress(value)}
+      style={styles.target}
+    >
       <View style={[styles.chip, on && styles.on]}>
         <Icon name={icon} size={15} tone={on ? 'onAccent' : hue} />
         <AppText variant="label" tone={on ? 'onAccent' : 'soft'}>

@@ -5,7 +5,7 @@ import { Inline, Stack } from './Layout.js';
 /** A labelled note on a detail screen. It draws nothing without `text`. */
 export const Fact = ({ icon, tone = 'muted', label, text }) =>
   text ? (
-    <Inline gap="md" top>
+    <Inline gap="md" stretch>
       <Icon name={icon} tone={tone} />
       <Stack gap="xxs" fill>
         <AppText variant="label" tone="muted">

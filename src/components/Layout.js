@@ -6,8 +6,12 @@ export const Stack = ({ gap = 'md', fill, style, ...props }) => (
   <View style={[gaps[gap], fill && styles.fill, style]} {...props} />
 );
 
-export const Inline = ({ gap = 'sm', wrap, top, style, ...props }) => (
-  <Stack gap={gap} style={[styles.inline, wrap && styles.wrap, top && styles.top, style]} {...props} />
+export const Inline = ({ gap = 'sm', wrap, stretch, style, ...props }) => (
+  <Stack
+    gap={gap}
+    style={[styles.inline, wrap && styles.wrap, stretch && styles.stretch, style]}
+    {...props}
+  />
 );
 
 const gaps = StyleSheet.create(
@@ -18,5 +22,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  top: { alignItems: 'stretch' },
+  stretch: { alignItems: 'stretch' },
 });

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/scales.js';
-import { usePalette } from '../hooks/theme.js';
-import { useAction } from '../hooks/useAction.js';
 import { useBottomRoom } from '../hooks/useBottomRoom.js';
+import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
 import { AppText } from './AppText.js';
 import { Inline } from './Layout.js';
 
@@ -12,22 +11,6 @@ const keyOf = (row) => row.key;
 const typeOf = (row) => (row.heading ? 'heading' : 'item');
 // Otherwise the list scrolls after its first visible row when the order changes.
 const HOLD_SCROLL = { disabled: true };
-
-export function usePullToRefresh(onRefresh) {
-  const palette = usePalette();
-  const { busy, run } = useAction(onRefresh);
-  return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={busy}
-        onRefresh={run}
-        tintColor={palette.muted}
-        colors={[palette.accent]}
-        progressBackgroundColor={palette.card}
-      />
-    )
-  );
-}
 
 /** A virtual list of `rows`, each with a `key`. It goes back to its top whenever `topFor` changes. */
 export function List({ ref, rows, topFor, underTabs, onRefresh, ...props }) {

@@ -8,13 +8,26 @@ import { Stack } from './Layout.js';
 import { Tappable } from './Tappable.js';
 
 /** A row of a group. With `onPress` it is a button, and ends in a chevron unless it has children. */
-export function Row({ title, detail, icon, lead, tone = 'text', spoken, onPress, children, ...props }) {
+export function Row({
+  title,
+  detail,
+  icon,
+  lead,
+  tone = 'text',
+  lines,
+  spoken,
+  onPress,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   const content = (
     <>
       {lead ?? (icon && <Icon name={icon} size={22} tone={tone === 'text' ? 'muted' : tone} />)}
       <Stack gap="none" fill>
-        <AppText tone={tone}>{title}</AppText>
+        <AppText tone={tone} numberOfLines={lines}>
+          {title}
+        </AppText>
         {Boolean(detail) && (
           <AppText variant="meta" tone="muted">
             {detail}

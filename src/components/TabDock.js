@@ -11,40 +11,46 @@ import { Tappable } from './Tappable.js';
 /** The floating tab bar. `tabs` are `{ name, icon }`, and each icon has an `-outline` twin. */
 export function TabDock({ tabs, index, onSelect }) {
   const styles = useStyles();
+  const { aboveSystem } = useBottomRoom();
   return (
-    <View style={[styles.dock, { bottom: useBottomRoom().aboveSystem }]}>
-      <View role="tablist" style={styles.tabs}>
-        <Capsule index={index} count={tabs.length} style={styles.capsule} />
-        {tabs.map(({ name, icon }, at) => (
-          <Tappable
-            key={name}
-            role="tab"
-            aria-selected={at === index}
-            label={name}
-            onPress={() => onSelect(at)}
-            style={styles.tab}
-          >
-            <Icon
-              name={at === index ? icon : `${icon}-outline`}
-              size={22}
-              tone={at === index ? 'accent' : 'muted'}
-            />
-            <AppText
-              variant="caption"
-              tone={at === index ? 'text' : 'muted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+    <>
+      <View style={[styles.sill, { height: aboveSystem + SIZE.tabBar / 2 }]} />
+      <View style={[styles.dock, { bottom: aboveSystem }]}>
+        <View role="tablist" style={styles.tabs}>
+          <Capsule index={index} count={tabs.length} style={styles.capsule} />
+          {tabs.map(({ name, icon }, at) => (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={at === index}
+              label={name}
+              onPress={() => onSelect(at)}
+              style={styles.tab}
             >
-              {name}
-            </AppText>
-          </Tappable>
-        ))}
+              <Icon
+                name={at === index ? icon : `${icon}-outline`}
+                size={22}
+                tone={at === index ? 'accent' : 'muted'}
+              />
+              <AppText
+                variant="caption"
+                tone={at === index ? 'text' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
+                {name}
+              </AppText>
+            </Tappable>
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = themed((palette) => ({
+  // Keeps scraps of the list from showing under the bar.
+  sill: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: palette.page },
   dock: {
     position: 'absolute',
     left: SPACE.md,

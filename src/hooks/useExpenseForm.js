@@ -3,48 +3,57 @@ import { useDispatch } from 'react-redux';
 import { CURRENCIES } from '../constants/currencies.js';
 import { selectCity } from '../store/catalogue.js';
 import { put, selectRecord, selectRecords } from '../store/records.js';
-import { saveInTrip, selectToday, selectTripFor } from '../store/trips.js';
+import { selectToday } from '../store/session.js';
+import { saveInTrip, selectChosenTripId, selectTripChoices } from '../store/trips.js';
 import { deleteWithUndo } from '../store/undo.js';
 import { latestOf } from '../utils/budget.js';
-import { expenseFigures, expenseSchema, rateFields } from '../utils/forms.js';
+import { expenseSchema } from '../utils/forms.js';
 import { amountText } from '../utils/money.js';
+import { expenseFigures, rateFields } from '../utils/rates.js';
 import { useOpening } from './useOpening.js';
 import { useRecordForm } from './useRecordForm.js';
 
-/** A new expense opens on the city's currency and on the last rate and category, so a repeat needs only its amount. */
+/** A pair of currencies as form fields, with the last rate entered between them. */
+const pairFields = (expenses, currency, homeCurrency) => ({
+  currency,
+  homeCurrency,
+  ...rateFields(
+    latestOf(expenses.filter((one) => one.currency === currency && one.homeCurrency === homeCurrency))?.rate,
+  ),
+});
+
+// A new expense opens on the city's currency and on the last rate and category, so a repeat needs only its amount.
+function readOpening(state, newId, expenseId) {
+  const stored = selectRecord(state, 'expenses', expenseId);
+  const { trips, trip } = selectTripChoices(state, stored?.tripId ?? selectChosenTripId(state), newId());
+  const earlier = Object.values(selectRecords('expenses')(state));
+  const currency = [selectCity(state)?.currency, trip.currency].find((code) => code in CURRENCIES);
+  const defaultValues = stored
+    ? { ...stored, amount: amountText(stored.amount, stored.currency), ...rateFields(stored.rate) }
+    : {
+        id: newId(),
+        tripId: trip.id,
+        amount: '',
+        ...pairFields(earlier, currency, trip.currency),
+        category: latestOf(earlier)?.category ?? 'food',
+        note: '',
+        date: selectToday(state),
+      };
+  return {
+    trips,
+    earlier,
+    defaultValues,
+    isStored: Boolean(stored),
+    likelyCurrencies: [currency, trip.currency, ...earlier.map((one) => one.currency)],
+  };
+}
+
 export function useExpenseForm(expenseId) {
   const dispatch = useDispatch();
-  const { trip, isNewTrip, stored, defaultValues, lastRate, likelyCurrencies } = useOpening(
-    (state, newId) => {
-      const expense = selectRecord(state, 'expenses', expenseId);
-      const home = selectTripFor(state, expense?.tripId, newId);
-      const all = Object.values(selectRecords('expenses')(state));
-      const homeCurrency = expense?.homeCurrency ?? home.trip.currency;
-      const rateFor = (code) =>
-        rateFields(
-          latestOf(all.filter((one) => one.currency === code && one.homeCurrency === homeCurrency))?.rate,
-        );
-      const currency = [selectCity(state)?.currency, homeCurrency].find((code) => code in CURRENCIES);
-      return {
-        ...home,
-        stored: expense,
-        lastRate: rateFor,
-        likelyCurrencies: [currency, homeCurrency, ...all.map((one) => one.currency)],
-        defaultValues: expense
-          ? { ...expense, amount: amountText(expense.amount, expense.currency), ...rateFields(expense.rate) }
-          : {
-              id: newId(),
-              amount: '',
-              currency,
-              homeCurrency,
-              ...rateFor(currency),
-              category: latestOf(all)?.category ?? 'food',
-              note: '',
-              date: selectToday(state),
-            },
-      };
-    },
+  const { earlier, defaultValues, ...opening } = useOpening((state, newId) =>
+    readOpening(state, newId, expenseId),
   );
+  const tripOf = (tripId) => opening.trips.find(({ id }) => id === tripId);
 
   const editor = useRecordForm({
     schema: expenseSchema,
@@ -52,8 +61,8 @@ export function useExpenseForm(expenseId) {
     save(values) {
       const { inverted, ...fields } = values;
       return dispatch(
-        saveInTrip(trip, [
-          put('expenses', { createdAt: Date.now(), ...fields, ...expenseFigures(values), tripId: trip.id }),
+        saveInTrip(tripOf(values.tripId), [
+          put('expenses', { createdAt: Date.now(), ...fields, ...expenseFigures(values) }),
         ]),
       );
     },
@@ -61,15 +70,20 @@ export function useExpenseForm(expenseId) {
   });
   const values = useWatch({ control: editor.form.control });
 
+  function setPair(currency, homeCurrency) {
+    if (currency !== values.currency || homeCurrency !== values.homeCurrency)
+      editor.change(pairFields(earlier, currency, homeCurrency));
+  }
+
   return {
+    ...opening,
     editor,
     values,
-    trip,
-    isNewTrip,
-    likelyCurrencies,
-    isStored: Boolean(stored),
     figures: expenseFigures(values),
-    setCurrency: (currency) =>
-      currency !== values.currency && editor.change({ currency, ...lastRate(currency) }),
+    setCurrency: (currency) => setPair(currency, values.homeCurrency),
+    setTrip(tripId) {
+      editor.change({ tripId });
+      setPair(values.currency, tripOf(tripId).currency);
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectCitiesById, selectContentOf } from '../store/catalogue.js';
+import { selectCitiesById, selectPlace } from '../store/catalogue.js';
 import { selectCityId } from '../store/preferences.js';
 import { selectViewpoint } from '../store/ranking.js';
 import { weekOfHours } from '../utils/hours.js';
@@ -11,9 +11,7 @@ export function usePlace(cityId, placeId) {
   const { timezone } = useSelector(selectCitiesById)[cityId];
   const isOpenCity = useSelector(selectCityId) === cityId;
   const viewpoint = useSelector(selectViewpoint);
-  const place = useSelector((state) =>
-    selectContentOf(state, cityId)?.places.find(({ id }) => id === placeId),
-  );
+  const place = useSelector((state) => selectPlace(state, cityId, placeId));
   const { taxonomy, profile, tonight, now } = viewpoint;
   if (!taxonomy.categories[place?.categoryId]) return {};
 

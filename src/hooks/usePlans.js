@@ -1,6 +1,6 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes.js';
 import { selectIsSignedIn } from '../store/account.js';
 import { buyPlan, restorePurchases, selectHolds } from '../store/plans.js';
@@ -39,32 +39,32 @@ function useProducts() {
 /** Buying and restoring. `wanted` is the lock that led here, to which a purchase goes on. */
 export function usePlans(wanted) {
   const dispatch = useDispatch();
-  const store = useStore();
   const navigation = useNavigation();
   const openCity = useOpenCity();
   const isSignedIn = useSelector(selectIsSignedIn);
   const [attempt, setAttempt] = useState({});
 
-  function goOn(text) {
-    dispatch(toastShown(text));
+  const holdsWanted = useSelector((state) => selectHolds(state, wanted.plan));
+  const holdsTried = useSelector((state) => selectHolds(state, attempt.button));
+  const isFocused = useIsFocused();
+
+  // However the plan arrives: bought, restored, approved later, or with a sign-in.
+  const goOn = useEffectEvent(() => {
+    dispatch(toastShown(describePurchase('active', wanted.plan).text));
     if (wanted.interestId) dispatch(filterToggled({ name: 'interestIds', id: wanted.interestId }));
     if (wanted.cityId) openCity(wanted.cityId);
     else navigation.goBack();
-  }
+  });
+  useEffect(() => {
+    if (holdsWanted && isFocused) goOn();
+  }, [holdsWanted, isFocused]);
 
   const { busy, error, run } = useAction(
     async (button, work) => {
       if (!isSignedIn)
         return navigation.navigate(ROUTES.signIn, { mode: button === 'restore' ? 'signIn' : 'create' });
       setAttempt({ button });
-      const result = await work();
-      setAttempt({ button, result });
-      return (
-        result.succeeded &&
-        navigation.isFocused() &&
-        selectHolds(store.getState(), wanted.plan) &&
-        goOn(result.text)
-      );
+      return setAttempt({ button, result: await work() });
     },
     (failure) => describeFailure(failure, NO_STORE),
   );
@@ -73,7 +73,7 @@ export function usePlans(wanted) {
     ...useProducts(),
     isSignedIn,
     error,
-    result: attempt.result,
+    result: holdsTried ? describePurchase('active', attempt.button) : attempt.result,
     busyWith: busy && attempt.button,
     buy: (plan) => run(plan, async () => describePurchase(await dispatch(buyPlan(plan)), plan)),
     restore: () => run('restore', async () => describeRestore(await dispatch(restorePurchases()))),

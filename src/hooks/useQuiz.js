@@ -12,6 +12,7 @@ import { useAction } from './useAction.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useServices } from './useServices.js';
 
+const DOUBLE_TAP_MS = 300;
 const UNANSWERED = { pace: null, budget: null, categoryIds: [], interestIds: [], company: 50, skills: {} };
 
 export function useQuiz(questions, firstField) {
@@ -20,18 +21,15 @@ export function useQuiz(questions, firstField) {
   const { locale } = useServices();
   const profile = useSelector(selectProfile);
   const { cities } = useSelector(selectIndex);
-  const [step, setStep] = useState(
-    Math.max(
-      0,
-      questions.findIndex(({ field }) => field === firstField),
-    ),
-  );
+  const firstStep = firstField ? questions.findIndex(({ field }) => field === firstField) : 0;
+  const [step, setStep] = useState(firstStep);
+  const [settledStep, setSettledStep] = useState(step);
   const defaultValues = Object.fromEntries(
     questions.map(({ field }) => [field, (profile ?? UNANSWERED)[field]]),
   );
   const form = useForm({ resolver: yupResolver(quizSchema), defaultValues });
   const answers = useWatch({ control: form.control });
-  const guard = useLeaveGuard(form.formState.isDirty && Boolean(profile));
+  const guard = useLeaveGuard(form.formState.isDirty);
   const { field } = questions[step];
   const isLast = step === questions.length - 1;
 
@@ -47,13 +45,18 @@ export function useQuiz(questions, firstField) {
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || step === 0) return undefined;
+    const timer = setTimeout(() => setSettledStep(step), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [step]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === firstStep) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (navigation.isFocused()) setStep(step - 1);
       return navigation.isFocused();
     });
     return () => subscription.remove();
-  }, [navigation, step]);
+  }, [firstStep, navigation, step]);
 
   return {
     step,
@@ -68,11 +71,14 @@ export function useQuiz(questions, firstField) {
         shouldDirty: true,
         shouldValidate: Boolean(form.formState.errors[field]),
       }),
-    previous: () => setStep(step - 1),
+    /** Until then Next takes no tap, or a double tap would skip a question. */
+    isSettled: settledStep === step,
+    previous: step > firstStep ? () => setStep(step - 1) : undefined,
+    save: form.handleSubmit(saving.run, (errors) =>
+      setStep(questions.findIndex((question) => errors[question.field])),
+    ),
     async next() {
-      if (!(await form.trigger(field))) return;
-      if (isLast) await saving.run();
-      else setStep(step + 1);
+      if (await form.trigger(field)) setStep(step + 1);
     },
   };
 }

@@ -6,7 +6,7 @@ import { Page } from '../components/Page.js';
 import { TabDock } from '../components/TabDock.js';
 import { ROUTES } from '../constants/routes.js';
 import { EssentialsScreen } from '../screens/EssentialsScreen.js';
-import { MapScreen } from '../screens/MapScreen.js';
+import { CityMapScreen } from '../screens/CityMapScreen.js';
 import { MeetupsScreen } from '../screens/MeetupsScreen.js';
 import { CityBar } from '../screens/sections/CityBar.js';
 import { CityGate } from '../screens/sections/gates.js';
@@ -19,7 +19,7 @@ const WARM_UP_MS = 500;
 
 const TABS = [
   { name: ROUTES.shortlist, icon: 'view-agenda', screen: () => ShortlistScreen },
-  { name: ROUTES.map, icon: 'map', screen: () => MapScreen },
+  { name: ROUTES.map, icon: 'map', screen: () => CityMapScreen },
   { name: ROUTES.meetups, icon: 'account-group', screen: () => MeetupsScreen },
   { name: ROUTES.essentials, icon: 'information', screen: () => EssentialsScreen },
 ];

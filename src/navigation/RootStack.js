@@ -19,7 +19,7 @@ import { PlansScreen } from '../screens/PlansScreen.js';
 import { QuizScreen } from '../screens/QuizScreen.js';
 import { SavedScreen } from '../screens/SavedScreen.js';
 import { RecordsGate } from '../screens/sections/gates.js';
-import { SettingsScreen } from '../screens/SettingsScreen.js';
+import { PreferencesScreen } from '../screens/PreferencesScreen.js';
 import { ShowCardScreen } from '../screens/ShowCardScreen.js';
 import { SignInScreen } from '../screens/SignInScreen.js';
 import { TripScreen } from '../screens/TripScreen.js';
@@ -49,7 +49,7 @@ const WITH_RECORDS = {
   [ROUTES.trip]: () => TripScreen,
   [ROUTES.journal]: () => JournalScreen,
   [ROUTES.entry]: () => EntryScreen,
-  [ROUTES.settings]: () => SettingsScreen,
+  [ROUTES.settings]: () => PreferencesScreen,
   [ROUTES.deleteAccount]: () => DeleteAccountScreen,
 };
 

@@ -16,8 +16,8 @@ import { GroupSlice } from '../components/Rows.js';
 import { ROUTES } from '../constants/routes.js';
 import { useHandOff } from '../hooks/useHandOff.js';
 import { selectBudget } from '../store/budget.js';
+import { selectToday } from '../store/session.js';
 import { syncNow } from '../store/sync.js';
-import { selectToday } from '../store/trips.js';
 import { dayStanding } from '../utils/budget.js';
 import { describeDay } from '../utils/dates.js';
 import { expensesFile } from '../utils/exports.js';
@@ -98,7 +98,7 @@ export function BudgetScreen({ navigation: { navigate } }) {
             topFor={trip.id}
             renderItem={renderRow}
             ListHeaderComponent={overview}
-            onRefresh={() => dispatch(syncNow())}
+            onRefresh={() => dispatch(syncNow({ byHand: true }))}
           />
           <Footer>
             <Button {...add} />

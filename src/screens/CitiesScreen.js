@@ -25,7 +25,10 @@ export function CitiesScreen({ navigation, route }) {
   const stored = useSelector(selectStored);
   const wanderer = useSelector(selectWanderer);
   const [query, setQuery] = useState('');
-  const rows = useMemo(() => cityRows(cities, wanderer), [cities, wanderer])(query);
+  const rows = useMemo(
+    () => cityRows(cities, wanderer, ({ id }) => stored[cityKey(id)]),
+    [cities, stored, wanderer],
+  )(query);
 
   const open = useCallback(
     ({ id, name }, locked) =>

@@ -5,8 +5,9 @@ import { RateField } from '../components/budget/RateField.js';
 import { FormPage } from '../components/forms/FormPage.js';
 import { useRecordForm } from '../hooks/useRecordForm.js';
 import { convertTripAt } from '../store/budget.js';
-import { enteredRate, rateSchema } from '../utils/forms.js';
+import { rateSchema } from '../utils/forms.js';
 import { convert, formatMoney, hasDecimals } from '../utils/money.js';
+import { enteredRate } from '../utils/rates.js';
 
 export function ConvertScreen({ route }) {
   const { tripId, from, to } = route.params;

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../components/Button.js';
 import { DateField } from '../components/forms/DateField.js';
 import { FormPage } from '../components/forms/FormPage.js';
 import { Labelled } from '../components/forms/Labelled.js';
-import { NewTripNotice } from '../components/forms/NewTripNotice.js';
 import { TextField } from '../components/forms/TextField.js';
+import { TripField } from '../components/forms/TripField.js';
 import { Photo } from '../components/journal/Photo.js';
 import { Inline } from '../components/Layout.js';
 import { Notice } from '../components/Notice.js';
@@ -14,6 +13,12 @@ import { LIMITS } from '../constants/records.js';
 import { useEntryForm } from '../hooks/useEntryForm.js';
 import { formatCount } from '../utils/text.js';
 import { EntryPlaceFields } from './sections/EntryPlaceFields.js';
+
+const DELETION = {
+  label: 'Delete entry',
+  title: 'Delete this entry?',
+  text: 'Its text and photo go for good.',
+};
 
 function EntryText({ control, autoFocus }) {
   const { length } = useWatch({ control, name: 'text' }).trim();
@@ -34,15 +39,16 @@ function EntryText({ control, autoFocus }) {
 }
 
 export function EntryScreen({ route }) {
-  const { editor, photo, trip, isNewTrip, stored, isDraft, discard, keep } = useEntryForm(route.params ?? {});
+  const { editor, photo, trips, keepBothTexts, isStored, isDraft, discard, keep } = useEntryForm(
+    route.params ?? {},
+  );
   const { control } = editor.form;
-  const photoId = useWatch({ control, name: 'photoId' });
-  const [deleting, setDeleting] = useState(false);
+  const [photoId, tripId] = useWatch({ control, name: ['photoId', 'tripId'] });
 
   const leaving = editor.guard.asking && (
     <Confirm
       title="Leave this entry?"
-      text="It isn’t in your journal yet."
+      text="What you have just written isn’t saved yet."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={discard}
@@ -52,22 +58,24 @@ export function EntryScreen({ route }) {
     </Confirm>
   );
 
-  function confirmDelete() {
-    setDeleting(false);
-    editor.remove();
-  }
-
   return (
     <FormPage
-      title={stored ? 'Edit entry' : 'New entry'}
+      title={isStored ? 'Edit entry' : 'New entry'}
       editor={editor}
       submitLabel="Save entry"
-      deleteLabel="Delete entry"
-      onDelete={stored && (() => setDeleting(true))}
+      deletion={isStored && DELETION}
       leaving={leaving}
     >
       {isDraft && <Notice tone="accent" icon="history" text="Here is the draft that you left." />}
-      <EntryText control={control} autoFocus={!stored} />
+      {keepBothTexts && (
+        <Notice
+          role="alert"
+          tone="warn"
+          text="This entry has changed on another phone. Saving replaces that text."
+          action={{ label: 'Keep both', onPress: keepBothTexts }}
+        />
+      )}
+      <EntryText control={control} autoFocus={!isStored} />
       <Labelled label="Photo" error={photo.error}>
         {photoId ? (
           <>
@@ -100,17 +108,8 @@ export function EntryScreen({ route }) {
         )}
       </Labelled>
       <DateField control={control} name="date" label="Date" />
-      <EntryPlaceFields editor={editor} trip={trip} />
-      {isNewTrip && <NewTripNotice trip={trip} />}
-      {deleting && (
-        <Confirm
-          title="Delete this entry?"
-          text="Its text and photo go for good."
-          confirmLabel="Delete entry"
-          onConfirm={confirmDelete}
-          onCancel={() => setDeleting(false)}
-        />
-      )}
+      <EntryPlaceFields editor={editor} trip={trips.find(({ id }) => id === tripId)} />
+      <TripField control={control} trips={trips} onPick={(id) => editor.change({ tripId: id })} />
     </FormPage>
   );
 }

@@ -5,7 +5,6 @@ import { Card, Section } from '../components/Card.js';
 import { EmergencyNumbers } from '../components/essentials/EmergencyNumbers.js';
 import { PhraseRow } from '../components/essentials/PhraseRow.js';
 import { Inline } from '../components/Layout.js';
-import { usePullToRefresh } from '../components/List.js';
 import { Notice } from '../components/Notice.js';
 import { Scroller } from '../components/Page.js';
 import { RowGroup } from '../components/Rows.js';
@@ -14,6 +13,7 @@ import { ROUTES } from '../constants/routes.js';
 import { SPACE } from '../constants/scales.js';
 import { useCityRefresh } from '../hooks/useCityRefresh.js';
 import { useHandOff } from '../hooks/useHandOff.js';
+import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
 import { selectCity, selectCityContent } from '../store/catalogue.js';
 import { selectNow } from '../store/session.js';
 import { describeClockGap, timeOf, wallClock } from '../utils/clock.js';
@@ -47,7 +47,7 @@ export function EssentialsScreen({ navigation }) {
           <Notice text="No numbers are listed for this city. Ask where you are staying." />
         )}
       </Section>
-      <Inline top>
+      <Inline stretch>
         <Basic
           label="Local time"
           figure={timeOf(wallClock(timezone, now))}

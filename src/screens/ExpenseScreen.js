@@ -4,9 +4,9 @@ import { Choice } from '../components/Choice.js';
 import { DateField } from '../components/forms/DateField.js';
 import { FormPage } from '../components/forms/FormPage.js';
 import { Labelled } from '../components/forms/Labelled.js';
-import { NewTripNotice } from '../components/forms/NewTripNotice.js';
 import { PickField } from '../components/forms/PickField.js';
 import { TextField } from '../components/forms/TextField.js';
+import { TripField } from '../components/forms/TripField.js';
 import { Inline } from '../components/Layout.js';
 import { CurrencySheet } from '../components/overlays/CurrencySheet.js';
 import { EXPENSE_CATEGORIES } from '../constants/options.js';
@@ -14,8 +14,9 @@ import { useExpenseForm } from '../hooks/useExpenseForm.js';
 import { formatMoney, hasDecimals } from '../utils/money.js';
 
 export function ExpenseScreen({ route }) {
-  const { editor, values, figures, trip, isNewTrip, isStored, likelyCurrencies, setCurrency } =
-    useExpenseForm(route.params?.expenseId);
+  const { editor, values, figures, trips, setTrip, isStored, likelyCurrencies, setCurrency } = useExpenseForm(
+    route.params?.expenseId,
+  );
   const { control } = editor.form;
   const { currency, homeCurrency, category } = values;
   const isForeign = currency !== homeCurrency;
@@ -25,10 +26,9 @@ export function ExpenseScreen({ route }) {
       title={isStored ? 'Edit expense' : 'New expense'}
       editor={editor}
       submitLabel="Save expense"
-      deleteLabel="Delete expense"
-      onDelete={isStored && editor.remove}
+      deletion={isStored && { label: 'Delete expense' }}
     >
-      <Inline top>
+      <Inline stretch>
         <TextField
           fill
           figure
@@ -78,7 +78,7 @@ export function ExpenseScreen({ route }) {
       </Labelled>
       <TextField control={control} name="note" label="Note" placeholder="Optional" />
       <DateField control={control} name="date" label="Date" />
-      {isNewTrip && <NewTripNotice trip={trip} />}
+      <TripField control={control} trips={trips} onPick={setTrip} />
     </FormPage>
   );
 }

@@ -21,21 +21,41 @@ import { TripBar } from './sections/TripBar.js';
 
 const search = createSearch(({ text, cityName, placeName }) => [text, cityName, placeName]);
 
-const describeDraft = ({ text }) =>
-  text.trim()
-    ? `Unfinished: “${[...text.trim().replace(/\s+/g, ' ')].slice(0, 32).join('')}…”`
+function describeDraft({ text }) {
+  const letters = [...text.trim().replace(/\s+/g, ' ')];
+  return letters.length
+    ? `Unfinished: “${letters.slice(0, 40).join('')}${letters.length > 40 ? '…' : ''}”`
     : 'An entry is unfinished.';
+}
 
 export function JournalScreen({ navigation: { navigate } }) {
   const dispatch = useDispatch();
   const { shareFile } = useHandOff();
   const trip = useSelector(selectTrip);
   const entries = useSelector((state) => selectEntriesOf(state, trip?.id));
-  const drafts = useFocusedSelector(selectRecords('drafts'));
+  const drafts = Object.values(useFocusedSelector(selectRecords('drafts')));
   const [query, setQuery] = useState('');
   const found = search(entries, query);
   const openEntry = useCallback((entryId) => navigate(ROUTES.entry, { entryId }), [navigate]);
-  const add = { label: 'New entry', icon: 'pencil-outline', onPress: openEntry };
+  const add = {
+    label: 'New entry',
+    icon: 'pencil-outline',
+    onPress() {
+      setQuery('');
+      openEntry();
+    },
+  };
+
+  const renderDraft = (draft) => (
+    <Notice
+      key={draft.id}
+      listed
+      tone="accent"
+      icon="pencil-outline"
+      text={describeDraft(draft)}
+      action={{ label: 'Continue', onPress: () => openEntry(draft.id) }}
+    />
+  );
 
   return (
     <Page>
@@ -49,31 +69,19 @@ export function JournalScreen({ navigation: { navigate } }) {
         )}
       </TopBar>
       {trip && <TripBar trip={trip} />}
-      {Object.values(drafts)
-        .slice(-1)
-        .map((draft) => (
-          <Notice
-            key={draft.id}
-            listed
-            tone="accent"
-            icon="pencil-outline"
-            text={describeDraft(draft)}
-            action={{ label: 'Continue', onPress: () => openEntry(draft.id) }}
-          />
-        ))}
-      {entries.length ? (
+      {entries.length + drafts.length > 0 ? (
         <>
-          <SearchBox label="Search this journal" value={query} onChange={setQuery} />
+          {entries.length > 0 && <SearchBox label="Search this journal" value={query} onChange={setQuery} />}
           <List
             rows={found}
-            topFor={trip.id + query}
+            topFor={`${trip?.id}/${query}`}
             keyExtractor={({ id }) => id}
-            onRefresh={() => dispatch(syncNow())}
+            onRefresh={() => dispatch(syncNow({ byHand: true }))}
             renderItem={({ item, index }) => (
               <EntryCard entry={item} startsDay={item.date !== found[index - 1]?.date} onOpen={openEntry} />
             )}
-            ListHeaderComponent={<View style={styles.top} />}
-            ListEmptyComponent={<Footnote>No entry of this trip has those words.</Footnote>}
+            ListHeaderComponent={<View style={styles.top}>{drafts.map(renderDraft)}</View>}
+            ListEmptyComponent={query ? <Footnote>No entry of this trip has those words.</Footnote> : null}
           />
           <Footer>
             <Button {...add} />
@@ -93,4 +101,4 @@ export function JournalScreen({ navigation: { navigate } }) {
   );
 }
 
-const styles = StyleSheet.create({ top: { height: SPACE.md } });
+const styles = StyleSheet.create({ top: { paddingBottom: SPACE.md } });

@@ -12,7 +12,7 @@ import { useHandOff } from '../hooks/useHandOff.js';
 import { selectCity } from '../store/catalogue.js';
 import { selectAgenda, selectCityToday } from '../store/meetups.js';
 import { selectCityId } from '../store/preferences.js';
-import { describeDay, formatDate } from '../utils/dates.js';
+import { describeDay, dateText } from '../utils/dates.js';
 import { describePattern } from '../utils/meetups.js';
 import { dotted } from '../utils/text.js';
 import { CityGate } from './sections/gates.js';
@@ -58,7 +58,7 @@ function MeetupDetail({ meetupId, date }) {
           <Fact icon="repeat" tone="accent" label="Repeats" text={describePattern(meetup)} />
           <AppText variant="meta" tone="muted">
             {meetup.checkedAt
-              ? `Confirmed on ${formatDate(meetup.checkedAt)}.`
+              ? `Confirmed on ${dateText(meetup.checkedAt)}.`
               : 'This is its usual time. Confirm before you go.'}
           </AppText>
         </Card>

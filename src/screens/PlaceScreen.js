@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../components/AppText.js';
 import { BlankState } from '../components/BlankState.js';
@@ -15,15 +15,18 @@ import { ScoreCards } from '../components/places/Scores.js';
 import { ROUTES } from '../constants/routes.js';
 import { useHandOff } from '../hooks/useHandOff.js';
 import { usePlace } from '../hooks/usePlace.js';
+import { selectPlace } from '../store/catalogue.js';
 import { selectRecord } from '../store/records.js';
 import { toggleSaved } from '../store/saved.js';
 import { CityGate } from './sections/gates.js';
 
-function PlaceDetail({ cityId, placeId }) {
+// How far the screen scrolls before the place's name has left it.
+const NAME_HEIGHT = 56;
+
+function PlaceDetail({ cityId, placeId, saved, onScroll }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { openInMaps } = useHandOff();
-  const saved = useSelector((state) => Boolean(selectRecord(state, 'saved', placeId)));
   const { place, summary, reasons, week, activity } = usePlace(cityId, placeId);
   // What lies below the first screenful is drawn a moment later, so that the tap is answered sooner.
   const isSettled = useDeferredValue(true, false);
@@ -47,7 +50,7 @@ function PlaceDetail({ cityId, placeId }) {
 
   return (
     <>
-      <Scroller>
+      <Scroller scrollEventThrottle={100} onScroll={onScroll}>
         <Stack>
           <PlaceHead large place={place} meta={summary.meta}>
             <MatchRing match={summary.match} />
@@ -75,7 +78,7 @@ function PlaceDetail({ cityId, placeId }) {
         )}
       </Scroller>
       <Footer>
-        <Inline top>
+        <Inline stretch>
           <Button
             fill
             kind="secondary"
@@ -97,11 +100,33 @@ function PlaceDetail({ cityId, placeId }) {
   );
 }
 
-export const PlaceScreen = ({ route: { params } }) => (
-  <Page>
-    <TopBar />
-    <CityGate cityId={params.cityId}>
-      <PlaceDetail {...params} />
-    </CityGate>
-  </Page>
-);
+export function PlaceScreen({ route: { params } }) {
+  const dispatch = useDispatch();
+  const name = useSelector((state) => selectPlace(state, params.cityId, params.placeId)?.name);
+  const save = useSelector((state) => selectRecord(state, 'saved', params.placeId));
+  const [scrolled, setScrolled] = useState(false);
+  return (
+    <Page>
+      <TopBar
+        lead={
+          scrolled && (
+            <AppText variant="section" numberOfLines={1}>
+              {name}
+            </AppText>
+          )
+        }
+      >
+        {save && !name && (
+          <Button kind="quiet" label="Remove from saved" onPress={() => dispatch(toggleSaved(save))} />
+        )}
+      </TopBar>
+      <CityGate cityId={params.cityId}>
+        <PlaceDetail
+          {...params}
+          saved={Boolean(save)}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > NAME_HEIGHT)}
+        />
+      </CityGate>
+    </Page>
+  );
+}

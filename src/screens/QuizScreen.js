@@ -32,12 +32,13 @@ export function QuizScreen({ navigation, route }) {
   return (
     <Page>
       <TopBar
-        onBack={quiz.step ? quiz.previous : isRoot ? null : undefined}
+        onBack={quiz.previous ?? (isRoot ? null : undefined)}
         lead={!wait && <QuizProgress index={quiz.step} count={QUESTIONS.length} />}
       >
         {isRoot && quiz.step === 0 && (
           <SignOut trigger={(ask) => <Button kind="quiet" label="Sign out" onPress={ask} />} />
         )}
+        {!quiz.isFirstTime && !quiz.isLast && <Button kind="quiet" label="Save" onPress={quiz.save} />}
       </TopBar>
       {isRoot && <SignInAgainNotice listed />}
       {wait ? (
@@ -74,7 +75,12 @@ export function QuizScreen({ navigation, route }) {
               />
             )}
             <ErrorNotice error={quiz.error} />
-            <Button label={quiz.isLast ? 'Save profile' : 'Next'} busy={quiz.busy} onPress={quiz.next} />
+            <Button
+              label={quiz.isLast ? 'Save profile' : 'Next'}
+              busy={quiz.busy}
+              disabled={!quiz.isSettled}
+              onPress={quiz.isLast ? quiz.save : quiz.next}
+            />
           </Footer>
         </IndexGate>
       )}

@@ -44,7 +44,7 @@ export function SavedScreen({ navigation }) {
     <Page>
       <TopBar title="Saved places" />
       {rows.length ? (
-        <List rows={rows} renderItem={renderRow} onRefresh={() => dispatch(syncNow())} />
+        <List rows={rows} renderItem={renderRow} onRefresh={() => dispatch(syncNow({ byHand: true }))} />
       ) : (
         <BlankState
           drawing="bookmark"

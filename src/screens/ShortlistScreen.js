@@ -48,7 +48,7 @@ function Summary() {
         <AppText role="status" aria-label={spoken} variant="meta" tone="muted" fill>
           {text}
         </AppText>
-        {filtered && (
+        {(filtered || walkable) && (
           <Button
             kind="quiet"
             label="Reset"

@@ -12,7 +12,7 @@ import { useAction } from '../hooks/useAction.js';
 import { useServices } from '../hooks/useServices.js';
 import { selectUser } from '../store/account.js';
 import { enterAccount } from '../store/signIn.js';
-import { accountSchemas } from '../utils/forms.js';
+import { accountSchemas, SHORTEST_PASSWORD } from '../utils/forms.js';
 
 const MODES = {
   signIn: {
@@ -88,7 +88,7 @@ export function SignInScreen({ route }) {
             <PasswordField
               control={form.control}
               isNew={mode === 'create'}
-              hint={mode === 'create' && 'At least 8 characters.'}
+              hint={mode === 'create' && `At least ${SHORTEST_PASSWORD} characters.`}
               onSubmitEditing={submit}
             />
           )}

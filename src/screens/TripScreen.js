@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { CitySheet } from '../components/cities/CitySheet.js';
@@ -6,10 +5,10 @@ import { DateField } from '../components/forms/DateField.js';
 import { FormPage } from '../components/forms/FormPage.js';
 import { PickField } from '../components/forms/PickField.js';
 import { TextField } from '../components/forms/TextField.js';
-import { Confirm } from '../components/overlays/Confirm.js';
 import { useOpening } from '../hooks/useOpening.js';
 import { useRecordForm } from '../hooks/useRecordForm.js';
 import { selectCitiesById } from '../store/catalogue.js';
+import { selectWanderer } from '../store/plans.js';
 import {
   deleteTrip,
   saveTrip,
@@ -18,24 +17,20 @@ import {
   selectNewTrip,
   selectTripById,
 } from '../store/trips.js';
+import { isCityLocked } from '../utils/access.js';
 import { toggled } from '../utils/collections.js';
 import { tripSchema } from '../utils/forms.js';
 import { amountText, parseAmount } from '../utils/money.js';
 import { plural } from '../utils/text.js';
-
-function ConfirmDelete({ trip, ...props }) {
-  const expenses = useSelector((state) => selectExpensesOf(state, trip.id).length);
-  const entries = useSelector((state) => selectEntriesOf(state, trip.id).length);
-  const text = `${plural(expenses, 'expense')} and ${plural(entries, 'journal entry', 'journal entries')} go with it. This can’t be undone.`;
-  return <Confirm title={`Delete ${trip.name}?`} text={text} confirmLabel="Delete trip" {...props} />;
-}
 
 export function TripScreen({ route }) {
   const dispatch = useDispatch();
   const tripId = route.params?.tripId;
   const trip = useOpening((state, newId) => selectTripById(state, tripId) ?? selectNewTrip(state, newId()));
   const cities = useSelector(selectCitiesById);
-  const [deleting, setDeleting] = useState(false);
+  const wanderer = useSelector(selectWanderer);
+  const expenses = useSelector((state) => selectExpensesOf(state, trip.id).length);
+  const entries = useSelector((state) => selectEntriesOf(state, trip.id).length);
   const editor = useRecordForm({
     schema: tripSchema,
     defaultValues: { ...trip, dailyLimit: trip.dailyLimit ? amountText(trip.dailyLimit, trip.currency) : '' },
@@ -53,6 +48,7 @@ export function TripScreen({ route }) {
       several
       title="Cities"
       cities={cities}
+      isLocked={(city) => isCityLocked(city, wanderer)}
       firstIds={trip.cityIds}
       pickedKeys={cityIds}
       action={{ label: 'Done', onPress: close }}
@@ -61,18 +57,18 @@ export function TripScreen({ route }) {
     />
   );
 
-  function confirmDelete() {
-    setDeleting(false);
-    editor.remove();
-  }
+  const deletion = tripId && {
+    label: 'Delete trip',
+    title: `Delete ${trip.name}?`,
+    text: `${plural(expenses, 'expense')} and ${plural(entries, 'journal entry', 'journal entries')} go with it. This can’t be undone.`,
+  };
 
   return (
     <FormPage
       title={tripId ? 'Edit trip' : 'New trip'}
       editor={editor}
       submitLabel="Save trip"
-      deleteLabel="Delete trip"
-      onDelete={tripId && (() => setDeleting(true))}
+      deletion={deletion}
     >
       <TextField control={control} name="name" label="Name" selectTextOnFocus={!tripId} />
       <PickField
@@ -98,9 +94,6 @@ export function TripScreen({ route }) {
         hint="Optional. A day turns amber at 80% of it."
         inputMode="decimal"
       />
-      {deleting && (
-        <ConfirmDelete trip={trip} onConfirm={confirmDelete} onCancel={() => setDeleting(false)} />
-      )}
     </FormPage>
   );
 }

@@ -44,7 +44,7 @@ export const WelcomeScreen = ({ navigation }) => (
     </ScrollView>
     <Footer>
       <Button label="Continue as guest" onPress={() => navigation.navigate(ROUTES.quiz)} />
-      <Inline top>
+      <Inline stretch>
         <Button fill kind="secondary" label="Sign in" onPress={() => navigation.navigate(ROUTES.signIn)} />
         <Button
           fill

@@ -4,7 +4,8 @@ import { groupBy, headedRows } from '../utils/collections.js';
 import { failure } from '../utils/failures.js';
 import { plural } from '../utils/text.js';
 import { editRecords, put, selectHomeCurrency } from './records.js';
-import { selectExpensesOf, selectToday, selectTrip, selectTripById } from './trips.js';
+import { selectToday } from './session.js';
+import { selectExpensesOf, selectTrip, selectTripById } from './trips.js';
 
 function conversionFor(trip, unconverted, homeCurrency) {
   if (unconverted.length) {
@@ -40,11 +41,9 @@ export const selectBudget = createSelector(
 );
 
 export const convertTripAt = (tripId, conversion) => async (dispatch, getState) => {
-  const converted = convertTrip(
-    selectTripById(getState(), tripId),
-    selectExpensesOf(getState(), tripId),
-    conversion,
-  );
+  const trip = selectTripById(getState(), tripId);
+  if (![conversion.from, conversion.to].includes(trip?.currency)) throw failure('trip/changed');
+  const converted = convertTrip(trip, selectExpensesOf(getState(), tripId), conversion);
   if (!converted) throw failure('money/too-large');
   await dispatch(
     editRecords([

@@ -57,3 +57,5 @@ export function selectIsLocked(state, cityId) {
 export const selectContentOf = (state, cityId) =>
   selectIsLocked(state, cityId) ? undefined : selectCopies(state)[cityKey(cityId)];
 export const selectCityContent = (state) => selectContentOf(state, selectCityId(state));
+export const selectPlace = (state, cityId, placeId) =>
+  selectContentOf(state, cityId)?.places.find(({ id }) => id === placeId);

@@ -1,7 +1,7 @@
 import { failure } from '../utils/failures.js';
-import { sameVisit, selectIsSignedIn, selectOwner } from './account.js';
+import { sameVisit, selectOwner } from './account.js';
 import { drop, editRecords, put, selectRecord, selectRecords } from './records.js';
-import { selectOnline } from './session.js';
+import { selectCanSync } from './sync.js';
 import { dropEntry, saveInTrip } from './trips.js';
 
 const photosShownBy = (state, kinds) =>
@@ -36,7 +36,7 @@ export const findPhoto =
     const uid = selectOwner(getState());
     const isCurrent = sameVisit(getState);
     const held = await photoFiles.uri(id);
-    if (held || !selectIsSignedIn(getState()) || !selectOnline(getState())) return held;
+    if (held || !selectCanSync(getState())) return held;
     const data = await cloudFor(uid).fetchPhoto(id);
     if (!data || !isCurrent()) return null;
     await photoFiles.write(id, data);

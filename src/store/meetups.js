@@ -1,14 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { dateOfDay, dayOf } from '../utils/clock.js';
 import { meetupAgenda } from '../utils/meetups.js';
 import { selectCity, selectCityContent } from './catalogue.js';
 import { selectCityWall } from './ranking.js';
-import { selectNow } from './session.js';
+import { createClockSelector, selectNow } from './session.js';
 import { selectTonight } from './tonight.js';
 
 export const selectCityToday = (state) => selectCity(state) && dateOfDay(dayOf(selectCityWall(state)));
 
-export const selectAgenda = createSelector(
+export const selectAgenda = createClockSelector(
   [selectCityContent, selectCity, selectNow],
   (content, city, now) => (content && city ? meetupAgenda(content.meetups, city.timezone, now) : []),
 );

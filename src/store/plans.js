@@ -1,6 +1,6 @@
 // What the user's plans open. The phone only remembers what the server wrote; it never grants anything.
-import { createSelector } from '@reduxjs/toolkit';
 import { PLAN_IDS, PLANS } from '../constants/plans.js';
+import { DAY_MS } from '../constants/time.js';
 import {
   awaitingRenewal,
   endingSoon,
@@ -11,9 +11,10 @@ import {
 } from '../utils/access.js';
 import { createTurns } from '../utils/promises.js';
 import { listInWords } from '../utils/text.js';
-import { selectIsSignedIn, selectOwner, selectUser } from './account.js';
-import { editRecords, put, selectRecord } from './records.js';
-import { clockTicked, failureShown, selectNow, selectOnline } from './session.js';
+import { selectOwner, selectUser } from './account.js';
+import { editRecords, put, recordsChanged, selectRecord, selectUnsynced } from './records.js';
+import { clockTicked, createClockSelector, failureShown, selectNow } from './session.js';
+import { selectCanSync } from './sync.js';
 
 export const ENTITLEMENT_NOTE = 'entitlement';
 const PURCHASES_NOTE = 'unsettled-purchases';
@@ -30,14 +31,23 @@ export const selectInsider = (state) => selectHolds(state, 'insider');
 export const selectPlanNames = (state) =>
   listInWords(PLAN_IDS.filter((plan) => selectHolds(state, plan)).map((plan) => PLANS[plan].name)) ||
   'Visitor';
-export const selectEndingSoon = createSelector([selectEntitlement, selectNow], endingSoon);
+export const selectEndingSoon = createClockSelector([selectEntitlement, selectNow], endingSoon);
 export const selectRenewalDue = (state) =>
   awaitingRenewal(selectEntitlement(state), selectNow(state)).length > 0;
 
-const selectUnsettled = (state) => selectRecord(state, 'notes', PURCHASES_NOTE)?.productIds ?? [];
+function selectUnsettled(state) {
+  const note = selectRecord(state, 'notes', PURCHASES_NOTE);
+  // By then a payment that the store has never mentioned again is not coming.
+  return selectNow(state) - note?.updatedAt < 30 * DAY_MS ? note.productIds : [];
+}
 
-const noteFor = (uid, note) => (dispatch, getState) =>
-  selectOwner(getState()) === uid ? dispatch(editRecords([put('notes', note)])) : Promise.resolve();
+const noteFor = (uid, note) => async (dispatch, getState) => {
+  if (selectOwner(getState()) !== uid) return;
+  const changes = [put('notes', note)];
+  // In memory first, so that a full disk neither keeps a plan open nor withholds one.
+  dispatch(recordsChanged({ changes, unsynced: selectUnsynced(getState()) }));
+  await dispatch(editRecords(changes));
+};
 
 /** Asks the server if it can be reached, then locks whatever has run out. */
 export const refreshPlans =
@@ -47,7 +57,7 @@ export const refreshPlans =
       const uid = selectUser(getState())?.uid;
       if (!uid) return;
       let plans = selectEntitlement(getState());
-      if (selectOnline(getState()) && selectIsSignedIn(getState())) {
+      if (selectCanSync(getState())) {
         const renewalDue = lapsedLately(plans, Date.now());
         plans = await billingFor(uid)
           .currentEntitlement({ renewalDue })
@@ -74,10 +84,13 @@ export const buyPlan =
     const { productId } = PLANS[plan];
     const wasUnsettled = selectUnsettled(getState()).includes(productId);
     await dispatch(noteOutcomes(uid, [{ productId, outcome: 'pending' }]));
-    const outcome = await billingFor(uid).buy(productId);
+    let outcome = await billingFor(uid).buy(productId);
+    if (outcome === 'active') {
+      await dispatch(refreshPlans());
+      if (!selectHolds(getState(), plan)) outcome = 'unverified';
+    }
     // Backing out of a second try must not forget a first one that was paid for.
     if (!wasUnsettled || outcome === 'active') await dispatch(noteOutcomes(uid, [{ productId, outcome }]));
-    if (outcome === 'active') await dispatch(refreshPlans());
     return outcome;
   };
 
@@ -87,7 +100,7 @@ export const restorePurchases =
   async (dispatch, getState, { billingFor }) => {
     const uid = selectOwner(getState());
     const results = await billingFor(uid).restore(productIds);
-    await dispatch(noteOutcomes(uid, results));
+    if (results.length) await dispatch(noteOutcomes(uid, results));
     await dispatch(refreshPlans());
     return results.map(({ outcome }) => outcome);
   };
@@ -96,5 +109,5 @@ export const catchUpOnPlans = () => (dispatch, getState) => {
   dispatch(refreshPlans());
   const unsettled = selectUnsettled(getState());
   // If this fails too they stay noted, for the next time.
-  if (unsettled.length && selectOnline(getState())) dispatch(restorePurchases(unsettled)).catch(() => {});
+  if (unsettled.length && selectCanSync(getState())) dispatch(restorePurchases(unsettled)).catch(() => {});
 };

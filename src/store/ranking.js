@@ -8,7 +8,7 @@ import { selectCity, selectCityContent, selectTaxonomy } from './catalogue.js';
 import { selectInsider } from './plans.js';
 import { selectPosition } from './position.js';
 import { selectProfile } from './records.js';
-import { selectNow } from './session.js';
+import { createClockSelector, selectNow } from './session.js';
 import { selectChosenFilters, selectTonight } from './tonight.js';
 
 export const selectPlaces = createSelector(
@@ -22,8 +22,8 @@ const selectUsableProfile = createSelector(
     profile && { ...profile, interestIds: usableInterestIds(profile.interestIds, interests, insider) },
 );
 
-/** All that `describePlace` needs besides the place and its city. */
-export const selectViewpoint = createSelector(
+/** All that `summarisePlace` needs besides the place and its city. */
+export const selectViewpoint = createClockSelector(
   [selectUsableProfile, selectTonight, selectInsider, selectTaxonomy, selectNow, selectPosition],
   (profile, tonight, insider, taxonomy, now, position) => ({
     profile,
@@ -51,12 +51,12 @@ export const selectFilters = createSelector(
   }),
 );
 
-export const selectCityWall = createSelector(
+export const selectCityWall = createClockSelector(
   [selectCity, selectNow],
   (city, now) => city && wallClock(city.timezone, now),
 );
 
-const selectTimedPasses = createSelector([selectPlaces, selectCityWall, selectPosition], timedPasses);
+const selectTimedPasses = createClockSelector([selectPlaces, selectCityWall, selectPosition], timedPasses);
 
 export const selectFiltered = createSelector(
   [selectPlaces, selectFilters, selectTimedPasses, selectPosition],

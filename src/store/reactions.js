@@ -1,4 +1,4 @@
-// What follows by itself from what. Everything that no screen asks for is listed here.
+// What follows by itself from what.
 import { isAnyOf } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '../constants/records.js';
 import { MINUTE_MS } from '../constants/time.js';
@@ -12,7 +12,7 @@ import { appearanceChosen, cityChosen, PREFERENCES_KEY, selectCityId } from './p
 import { editRecords, recordsChanged, recordsOpened, selectRecordsStatus } from './records.js';
 import { failureShown, selectLaunch, wokeUp } from './session.js';
 import { selectSync, syncEnded, syncNow, syncRequested, syncRetried } from './sync.js';
-import { downloadTripCities } from './trips.js';
+import { downloadTripCities } from './tripCities.js';
 import { undoRequested } from './undo.js';
 
 const AFTER_EDIT_MS = 800;
@@ -77,7 +77,7 @@ export function addReactions(startListening) {
     syncEnded.match,
     async ({ payload: { pulled, error } }, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
-      if (pulled) dispatch(dropOrphanPhotos());
+      if (pulled) [dropOrphanPhotos(), downloadTripCities()].forEach((action) => dispatch(action));
       if (!error) return;
       await delay(backOff(selectSync(getState()).failures));
       dispatch(syncRequested(0));

@@ -1,5 +1,6 @@
 // What lasts only while the app runs. None of it is stored or sent.
-import { createAction, createSlice, nanoid } from '@reduxjs/toolkit';
+import { createAction, createSelectorCreator, createSlice, lruMemoize, nanoid } from '@reduxjs/toolkit';
+import { localDate } from '../utils/dates.js';
 import { describeFailure } from '../utils/failures.js';
 
 /** Launch, a return to the foreground or a reconnect: time to catch up with the server. */
@@ -40,3 +41,8 @@ export const selectLaunch = (state) => state.session.launch;
 export const selectNow = (state) => state.session.now;
 export const selectOnline = (state) => state.session.online;
 export const selectToast = (state) => state.session.toast;
+
+/** For selectors that read the clock. The default memoizer would keep every minute's result. */
+export const createClockSelector = createSelectorCreator(lruMemoize);
+
+export const selectToday = createClockSelector([selectNow], localDate);

@@ -16,7 +16,7 @@ let leaving = false;
 
 const clearDevice =
   () =>
-  async (dispatch, getState, { records, storage }) => {
+  async (dispatch, getState, { records, storage, clearTemporaryFiles }) => {
     try {
       await records.erase(selectOwner(getState()));
       await storage.remove([ACCOUNT_KEY]);
@@ -29,7 +29,7 @@ const clearDevice =
     // An Undo left on screen would write the last user's record for the next one.
     dispatch(toastDismissed(selectToast(getState())?.id));
     dispatch(signedOut());
-    await Promise.all([dispatch(forgetCities()), dispatch(openRecords())]);
+    await Promise.all([dispatch(forgetCities()), dispatch(openRecords()), clearTemporaryFiles()]);
   };
 
 const takeAccount =

@@ -17,6 +17,7 @@ import {
   selectUnsynced,
 } from './records.js';
 import { selectOnline, toastShown } from './session.js';
+import { selectOffersUndo } from './undo.js';
 
 /** Its payload is how many milliseconds to wait first. A later request replaces one that still waits. */
 export const syncRequested = createAction('sync/requested');
@@ -49,7 +50,7 @@ export const { syncEnded, syncRetried } = syncSlice.actions;
 
 export const selectSync = (state) => state.sync;
 
-const selectCanSync = (state) => selectIsSignedIn(state) && selectOnline(state);
+export const selectCanSync = (state) => selectIsSignedIn(state) && selectOnline(state);
 
 /** Set while an account's profile may still be on its way, when the quiz would overwrite it. */
 export const selectProfileWait = createSelector(
@@ -87,19 +88,22 @@ async function attempt(records, uid) {
 }
 
 export const syncNow =
-  () =>
-  async (dispatch, getState, { records }) => {
+  ({ byHand } = {}) =>
+  async (dispatch, getState, { records, accounts }) => {
     if (!selectCanSync(getState())) return;
     const uid = selectOwner(getState());
     const isCurrent = sameVisit(getState);
     dispatch(syncSlice.actions.syncStarted());
     if (selectRecordsStatus(getState()) === 'failed') await dispatch(openRecords());
     const outcome = await attempt(records, uid);
+    // A refusal may mean that the account was deleted on another phone, and then this ends the session.
+    if (outcome.pulled && outcome.error) await accounts.checkSession();
     if (!isCurrent()) return;
     // One toast for a run of failures. Going offline halfway is not one of them.
     const error = selectCanSync(getState()) ? outcome.error : null;
     dispatch(syncEnded({ ...outcome, error }));
-    if (error && selectSync(getState()).failures === 1) {
+    // An Undo on screen is the only way back from a delete, so it stays.
+    if (error && (byHand || selectSync(getState()).failures === 1) && !selectOffersUndo(getState())) {
       dispatch(toastShown(error, { label: 'Retry', action: syncRetried() }));
     }
   };

@@ -1,12 +1,11 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { groupBy } from '../utils/collections.js';
-import { localDate, newestFirst } from '../utils/dates.js';
-import { listInWords } from '../utils/text.js';
-import { currentTrip, listTrips, readyMadeTrip } from '../utils/trips.js';
-import { cityKey, selectCitiesById, selectCity, selectIsLocked, selectStored } from './catalogue.js';
-import { loadCity } from './cityLoading.js';
+import { newestFirst } from '../utils/dates.js';
+import { currentTrip, isLive, listTrips, readyMadeTrip } from '../utils/trips.js';
+import { selectCity } from './catalogue.js';
 import { drop, editRecords, put, selectHomeCurrency, selectRecord, selectRecords } from './records.js';
-import { selectNow, toastShown } from './session.js';
+import { selectToday } from './session.js';
+import { downloadForTrip } from './tripCities.js';
 
 const NONE = [];
 
@@ -18,8 +17,6 @@ export const tripsSlice = createSlice({
 });
 
 export const { tripChosen } = tripsSlice.actions;
-
-export const selectToday = createSelector([selectNow], (now) => localDate(now));
 
 const byTrip = (kind) =>
   createSelector([selectRecords(kind)], (records) =>
@@ -38,53 +35,41 @@ export const selectTrips = createSelector(
 
 export const selectTripById = (state, tripId) => selectTrips(state).find(({ id }) => id === tripId);
 
+export const selectChosenTripId = (state) => state.trips.chosenId;
+
 export const selectTrip = (state) =>
-  selectTripById(state, state.trips.chosenId) ?? currentTrip(selectTrips(state), selectToday(state));
+  selectTripById(state, selectChosenTripId(state)) ?? currentTrip(selectTrips(state), selectToday(state));
 
 export const selectNewTrip = (state, id) => ({
   id,
   ...readyMadeTrip(selectCity(state), selectToday(state), selectHomeCurrency(state)),
 });
 
-/** The trip that a record goes in: its own, or else the chosen one, or else one ready-made for the open city. */
-export function selectTripFor(state, tripId, newId) {
-  const trip = selectTripById(state, tripId) ?? selectTrip(state);
-  return { trip: trip ?? selectNewTrip(state, newId()), isNewTrip: !trip };
+/**
+ * The `trips` that a record can go in, the last of them ready-made for the open city, and the `trip`
+ * that its form opens on: the one asked for, or else the one under way, or else the ready-made one.
+ */
+export function selectTripChoices(state, tripId, newTripId) {
+  const trips = [...selectTrips(state), selectNewTrip(state, newTripId)];
+  const latestRecords = ({ id }) =>
+    [selectExpensesOf(state, id)[0], selectEntriesOf(state, id)[0]].filter(Boolean);
+  const live = trips.find((trip) => isLive(trip, latestRecords(trip), selectToday(state)));
+  return { trips, trip: selectTripById(state, tripId) ?? live };
 }
-
-/** Gives the names of those that are still not on the phone. */
-const downloadCities = (cityIds) => async (dispatch, getState) => {
-  const cities = selectCitiesById(getState());
-  const missing = () =>
-    [...new Set(cityIds)].filter(
-      (id) => cities[id] && !selectIsLocked(getState(), id) && !selectStored(getState())[cityKey(id)],
-    );
-  await Promise.all(missing().map((id) => dispatch(loadCity(id))));
-  return missing().map((id) => cities[id].name);
-};
-
-/** For trips saved offline or on another phone, so that landing with no data works. */
-export const downloadTripCities = () => (dispatch, getState) => {
-  const ahead = Object.values(selectRecords('trips')(getState())).filter(
-    ({ endDate }) => !endDate || endDate >= selectToday(getState()),
-  );
-  return dispatch(downloadCities(ahead.flatMap((trip) => trip.cityIds)));
-};
 
 export const saveTrip = (trip) => async (dispatch) => {
   await dispatch(editRecords([put('trips', trip)]));
   dispatch(tripChosen(trip.id));
-  dispatch(downloadCities(trip.cityIds)).then(
-    (names) =>
-      names.length && dispatch(toastShown(`${listInWords(names)} will download when you’re next online.`)),
-  );
+  dispatch(downloadForTrip(trip));
 };
 
-/** Stores changes together with their trip, if that is a ready-made or recovered one. */
-export const saveInTrip = (trip, changes) => (dispatch, getState) =>
-  dispatch(
+/** Stores changes together with their trip, if that is a ready-made or recovered one, and shows that trip. */
+export const saveInTrip = (trip, changes) => async (dispatch, getState) => {
+  await dispatch(
     editRecords(selectRecord(getState(), 'trips', trip.id) ? changes : [put('trips', trip), ...changes]),
   );
+  if (selectTrip(getState())?.id !== trip.id) dispatch(tripChosen(trip.id));
+};
 
 export const dropEntry = ({ id, photoId }) => [
   drop('journal', id),

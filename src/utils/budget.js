@@ -2,6 +2,7 @@ import { LIMITS } from '../constants/records.js';
 import { dateOfDay, dayOfDate } from './clock.js';
 import { groupBy } from './collections.js';
 import { convert, roundMoney } from './money.js';
+import { coversDate } from './trips.js';
 
 const FEWEST_BARS = 7;
 
@@ -29,19 +30,21 @@ export function summariseBudget(trip, expenses, today) {
   const spentDays = counted.length ? [counted[0], counted.at(-1)].map(({ date }) => dayOfDate(date)) : [];
   const from = Math.min(firstDay, ...spentDays);
   const to = Math.max(lastDay, from + FEWEST_BARS - 1, ...spentDays);
+  // Flights booked before the trip and rooms paid ahead count in the total, but aren't what a day costs.
+  const lived = counted.filter(({ date }) => coversDate(trip, date) && date <= today);
   return {
     total,
-    dailyAverage: roundMoney(total / Math.max(1, lastDay - firstDay + 1), trip.currency),
+    dailyAverage: roundMoney(totalOf(lived) / Math.max(1, lastDay - firstDay + 1), trip.currency),
     byDay: new Map(totalsBy(counted, 'date')),
     byCategory: totalsBy(counted, 'category').sort((a, b) => b[1] - a[1]),
-    span: { from, to },
+    span: { from, to, focus: Math.max(firstDay, lastDay) },
     unconverted: expenses.filter((expense) => expense.homeCurrency !== trip.currency),
   };
 }
 
-/** One page of the day chart. Page 0 ends on the last day. */
+/** One page of the day chart. Page 0 holds today, or the trip's nearest day; 1 is earlier and -1 later. */
 export function chartPage({ span, byDay }, page, size) {
-  const to = Math.max(span.to - page * size, Math.min(span.to, span.from + size - 1));
+  const to = Math.min(span.to, Math.max(span.focus - page * size, span.from + size - 1));
   const from = Math.max(span.from, to - size + 1);
   const dates = Array.from({ length: to - from + 1 }, (_, at) => dateOfDay(from + at));
   return {

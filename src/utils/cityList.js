@@ -12,14 +12,24 @@ const OTHER_NAMES = {
   US: 'USA America',
 };
 
-const search = createSearch((city) => [city.name, city.countryName, OTHER_NAMES[city.countryCode]]);
+const search = createSearch((city) => [
+  city.name,
+  city.otherNames,
+  city.countryName,
+  OTHER_NAMES[city.countryCode],
+  REGIONS[city.region],
+]);
 
 const FREE = 'Free for everyone';
-const GROUP_ORDER = [FREE, ...Object.values(REGIONS)];
+const STORED = 'On this phone';
+const GROUP_ORDER = [FREE, STORED, ...Object.values(REGIONS)];
 
-/** By region, then name. Without Wanderer the free cities come first, in a group of their own. */
-export function cityRows(cities, wanderer) {
-  const groupOf = (city) => (city.tier === 'free' && !wanderer ? FREE : REGIONS[city.region]);
+/** By region, then name, under a first group: the free cities, or with Wanderer those on the phone. Gives a search of them. */
+export function cityRows(cities, wanderer, isStored) {
+  function groupOf(city) {
+    if (wanderer) return isStored(city) ? STORED : REGIONS[city.region];
+    return city.tier === 'free' ? FREE : REGIONS[city.region];
+  }
   const sorted = [...cities].sort(
     (a, b) => GROUP_ORDER.indexOf(groupOf(a)) - GROUP_ORDER.indexOf(groupOf(b)) || byName(a, b),
   );

@@ -53,6 +53,9 @@ export const dayOf = (wall) => Math.floor(wall / DAY_MIN);
 export const dayOfDate = (date) => Date.parse(`${date}T00:00:00Z`) / DAY_MS;
 export const dateOfDay = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
 
+/** Whether it is a day that exists, written YYYY-MM-DD. */
+export const isDate = (text) => Boolean(text) && new Date(text).toJSON()?.slice(0, 10) === text;
+
 /** Monday is 1. */
 export const weekdayOf = (day) => ((day + 3) % 7) + 1;
 export const weekdayName = (day) => WEEKDAYS[weekdayOf(day) - 1];
@@ -67,7 +70,7 @@ export function nightEnd(timezone, now) {
   return instantAt((dayOf(wallClock(timezone, now) - dawn) + 1) * DAY_MIN + dawn, timezone).getTime();
 }
 
-export function formatDuration(minutes) {
+export function durationText(minutes) {
   const hours = Math.floor(minutes / 60);
   if (!hours) return `${minutes} min`;
   return minutes % 60 ? `${hours} h ${minutes % 60} min` : `${hours} h`;
@@ -76,5 +79,5 @@ export function formatDuration(minutes) {
 /** "9 h ahead of your phone", or null when both show the same time. */
 export function describeClockGap(timezone, now) {
   const gap = wallClock(timezone, now) - (Math.floor(now / MINUTE_MS) - new Date(now).getTimezoneOffset());
-  return gap ? `${formatDuration(Math.abs(gap))} ${gap > 0 ? 'ahead of' : 'behind'} your phone` : null;
+  return gap ? `${durationText(Math.abs(gap))} ${gap > 0 ? 'ahead of' : 'behind'} your phone` : null;
 }

@@ -2,7 +2,7 @@
 import { array, boolean, number, object, string } from 'yup';
 import { EMERGENCY_SERVICES, MEETUP_TYPES, REGIONS } from '../constants/catalogue.js';
 import { LIMITS } from '../constants/records.js';
-import { dayOfDate, isKnownZone } from './clock.js';
+import { isDate, isKnownZone } from './clock.js';
 
 export const INDEX_COLLECTIONS = ['cities', 'categories', 'interests', 'activities'];
 export const CITY_COLLECTIONS = ['places', 'meetups', 'emergency', 'phrases'];
@@ -15,12 +15,16 @@ const time = () => text().matches(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 const named = { id: text().max(LIMITS.contentId), name: text().max(LIMITS.contentName) };
 const pin = { lat: number().min(-90).max(90).required(), lon: number().min(-180).max(180).required() };
 const order = number().default(Number.MAX_SAFE_INTEGER);
-const checkedAt = optionalText().transform((value) => value?.toDate?.().toISOString().slice(0, 10) ?? value);
+const checkedAt = optionalText().transform((_, typed) => {
+  const date = typed?.toDate?.().toISOString().slice(0, 10) ?? typed;
+  return isDate(date) ? date : null;
+});
 
 const SHAPES = {
   cities: object({
     ...named,
     ...pin,
+    otherNames: optionalText(),
     countryCode: text(),
     countryName: optionalText(),
     currency: optionalText(),
@@ -61,7 +65,7 @@ const SHAPES = {
     type: keyOf(MEETUP_TYPES),
     venue: text(),
     rrule: text(),
-    startDate: text().test((date) => dayOfDate(date) > 0),
+    startDate: text().test(isDate),
     startLocal: time(),
     durationMin: whole(1, 1440),
     expectations: optionalText(),

@@ -9,14 +9,14 @@ export const localDate = (instant) => format(instant, 'yyyy-MM-dd');
 /** Noon, which no clock change skips. */
 export const noonOn = (date) => parseISO(`${date}T12:00`);
 
-export const formatDate = (date, pattern = 'd MMM yyyy') => format(noonOn(date), pattern);
+export const dateText = (date, pattern = 'd MMM yyyy') => format(noonOn(date), pattern);
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "Today, Fri 8 Jan", with the year when it isn't this one. */
 export function describeDay(date, today) {
   const near = NEAR_DAYS[dayOfDate(date) - dayOfDate(today)];
-  const day = formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  const day = dateText(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
   return near ? `${near}, ${day}` : day;
 }
 

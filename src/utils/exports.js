@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { EXPENSE_CATEGORIES } from '../constants/options.js';
-import { formatDate } from './dates.js';
+import { dateText } from './dates.js';
 import { amountText, rateText } from './money.js';
 import { dotted } from './text.js';
 import { describeTripDates } from './trips.js';
@@ -35,7 +35,7 @@ export function journalFile(trip, entries) {
     .reverse()
     .map(
       (entry) =>
-        `${dotted(formatDate(entry.date, 'EEEE d MMMM yyyy'), entry.cityName, entry.placeName)}\n${entry.text}`,
+        `${dotted(dateText(entry.date, 'EEEE d MMMM yyyy'), entry.cityName, entry.placeName)}\n${entry.text}`,
     );
   const text = `${[`${trip.name}\n${describeTripDates(trip)}`, ...blocks].join('\n\n')}\n`;
   return { name: fileName(trip, '-journal.txt'), mimeType: 'text/plain', text };

@@ -9,6 +9,7 @@ const MESSAGES = {
   'storage/read': 'This phone’s storage couldn’t be read. Nothing was changed.',
   'catalogue/empty': 'Nothing is published here yet. Try again later.',
   'money/too-large': 'At that rate an amount is too large. Is it the right way round?',
+  'trip/changed': 'This trip has just been changed on another phone. Go back to see how.',
   'photo/denied': 'Onefarer may not use the camera. You can allow it in your phone’s settings.',
   'photo/unreadable': 'That photo couldn’t be read. Try another.',
   'auth/invalid-credential': WRONG_LOGIN,

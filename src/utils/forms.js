@@ -2,10 +2,11 @@
 import { array, number, object, string } from 'yup';
 import { LIMITS } from '../constants/records.js';
 import { describeFailure } from './failures.js';
-import { convert, parseAmount, parseRate, rateText } from './money.js';
+import { parseAmount } from './money.js';
+import { enteredRate, expenseFigures } from './rates.js';
 import { formatCount } from './text.js';
 
-const SHORTEST_PASSWORD = 8;
+export const SHORTEST_PASSWORD = 8;
 
 /** A text field whose error, if any, comes from `errorOf(text, allValues)`. */
 const checked = (errorOf) =>
@@ -24,7 +25,11 @@ const atMost = (limit) =>
     );
 
 const email = () =>
-  string().trim().lowercase().required('Enter your email.').email('That doesn’t look like an email address.');
+  string()
+    .trim()
+    .lowercase()
+    .required('Enter your email.')
+    .email(describeFailure({ code: 'auth/invalid-email' }));
 const password = () => string().required('Enter your password.');
 
 export const accountSchemas = {
@@ -52,28 +57,6 @@ export const tripSchema = object({
   ).nullable(),
   dailyLimit: checked((text, { currency }) => text.trim() && parseAmount(text, currency).error),
 });
-
-/** Home currency for one unit of `currency`, from a rate typed either way round. */
-export function enteredRate({ currency, homeCurrency, rate, inverted }) {
-  if (currency === homeCurrency) return { rate: 1 };
-  const parsed = parseRate(rate, [currency, homeCurrency]);
-  return inverted && parsed.rate ? { rate: 1 / parsed.rate } : parsed;
-}
-
-/** A stored rate as form fields, the way round that takes fewer digits, as it was most likely typed. */
-export function rateFields(rate) {
-  if (!rate) return { rate: '', inverted: false };
-  const digits = (value) => rateText(value).replace(/^[0.]+|\.|0+$/g, '').length;
-  const inverted = (digits(1 / rate) - digits(rate) || rate - 1) < 0;
-  return { rate: rateText(inverted ? 1 / rate : rate), inverted };
-}
-
-/** The figures of an expense form, or null while the amount or rate can't be read. */
-export function expenseFigures(values) {
-  const { hundredths: amount } = parseAmount(values.amount, values.currency);
-  const { rate } = enteredRate(values);
-  return amount && rate ? { amount, rate, homeAmount: convert(amount, rate, values.homeCurrency) } : null;
-}
 
 const TOO_LARGE = describeFailure({ code: 'money/too-large' });
 

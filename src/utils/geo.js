@@ -24,10 +24,10 @@ export function metresBetween(a, b) {
 /** In a straight line, so always shown as an estimate. */
 export const walkMinutes = (metres) => Math.max(1, Math.round(metres / WALK_M_PER_MIN));
 
-export const formatDistance = (metres) =>
+export const distanceText = (metres) =>
   metres < 1000 ? `${Math.round(metres)} m` : `${Number((metres / 1000).toFixed(1))} km`;
 
 export const describeWalk = (metres) =>
   walkMinutes(metres) > LONGEST_WALK_MIN
-    ? `About ${formatDistance(metres)} away`
+    ? `About ${distanceText(metres)} away`
     : `About ${walkMinutes(metres)} min on foot`;

@@ -1,7 +1,7 @@
 import { DAY_MIN, WEEKDAYS } from '../constants/time.js';
 import {
   dayOf,
-  formatDuration,
+  durationText,
   minutesOf,
   stampOf,
   timeOf,
@@ -69,7 +69,7 @@ export function describeOpening({ hours, durationMin }, timezone, now) {
   if (state === 'unknown') return { state, text: 'Hours unknown' };
   if (!changesAt) return { state, text: 'Open 24 hours' };
   if (state === 'open' && minutesLeft < durationMin) {
-    return { state: 'closing', text: `Closes in ${formatDuration(minutesLeft)}, too soon for a full visit` };
+    return { state: 'closing', text: `Closes in ${durationText(minutesLeft)}, too soon for a full visit` };
   }
   const wall = wallClock(timezone, now);
   const change = wall + minutesLeft;

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '../constants/time.js';
 import { dayOfDate, weekdayOf } from './clock.js';
-import { formatDate } from './dates.js';
+import { dateText } from './dates.js';
 import { upcomingOccurrences } from './recurrence.js';
 import { parseRule } from './recurrenceRule.js';
 import { listInWords } from './text.js';
@@ -21,8 +21,8 @@ const UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month' };
 const NTHS = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 const twoDigits = (number) => String(number).padStart(2, '0');
-const ordinal = (number) => formatDate(`2000-01-${twoDigits(number)}`, 'do');
-const monthName = (month) => formatDate(`2000-${twoDigits(month)}-01`, 'MMMM');
+const ordinal = (number) => dateText(`2000-01-${twoDigits(number)}`, 'do');
+const monthName = (month) => dateText(`2000-${twoDigits(month)}-01`, 'MMMM');
 const counted = (nth, word) => (nth > 0 ? word(nth) : nth === -1 ? 'last' : `${word(-nth)} to last`);
 
 const dayWords = ({ weekday, nth }) =>
@@ -49,8 +49,8 @@ export function describePattern({ rrule, startDate }) {
   return [
     freq === 'WEEKLY' && interval === 1 ? `Every ${on}` : [every, on].filter(Boolean).join(' on '),
     months && seasonWords(months),
-    until && `until ${formatDate(until.date)}`,
-    count && `${count} times from ${formatDate(startDate)}`,
+    until && `until ${dateText(until.date)}`,
+    count && `${count} times from ${dateText(startDate)}`,
   ]
     .filter(Boolean)
     .join(', ');

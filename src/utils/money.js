@@ -70,7 +70,11 @@ const signsOf = (currency) => [currency, ...(CURRENCY_SIGNS[currency]?.toUpperCa
 
 /** Reads an amount as people type it. Gives `{ hundredths }`, or `{ error }` naming the cause. */
 export function parseAmount(text, currency) {
-  const [, before, digits, after] = SIGNED.exec(plainDigits(text).toUpperCase());
+  // The dot in "Rs.50" belongs to the sign.
+  const typed = plainDigits(text)
+    .toUpperCase()
+    .replace(/([A-Z/])\./, '$1');
+  const [, before, digits, after] = SIGNED.exec(typed);
   if (!text.trim()) return { error: 'Enter an amount.' };
   const example = hasDecimals(currency) ? '12.50' : '1500';
   const stray = [before.trim(), after.trim()].find((sign) => sign && !signsOf(currency).includes(sign));

@@ -6,15 +6,28 @@ export const PIN_RADIUS = 14;
 export const NAME_SIZE = 11;
 
 const MOST_PINS = 20;
+// The best few keep a pin even in a crowd, moved aside on a line to their true spot.
+const MOST_NUDGED = 8;
+const NUDGES = [
+  [0, 0],
+  [0, -32],
+  [-32, 0],
+  [32, 0],
+  [0, 32],
+  [-31, -31],
+  [31, -31],
+  [-31, 31],
+  [31, 31],
+];
 const LONGEST_NAME = 22;
 const SCALE_RANGE = [0.4, 400];
 const STEPS_M = [20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000];
 
-/** Metres from the centre that a map first shows: the walking ring, or else the nearer half of the places. */
+/** Metres from the centre that a map first shows: the walking ring if a place is in it, or else the nearer half of the places. */
 export function firstReach(centre, places, hasPosition) {
-  if (hasPosition) return WALK_RING_M * 1.12;
   const distances = places.map((place) => metresBetween(centre, place)).sort((a, b) => a - b);
-  return Math.max(600, (distances[Math.floor(distances.length / 2)] ?? 0) * 1.15);
+  const showsRing = hasPosition && distances[0] <= WALK_RING_M;
+  return 1.15 * (showsRing ? WALK_RING_M : Math.max(500, distances[Math.floor(distances.length / 2)]));
 }
 
 const clampScale = (scale) => Math.min(SCALE_RANGE[1], Math.max(SCALE_RANGE[0], scale));
@@ -74,6 +87,9 @@ export const boxAround = ({ x, y }, radius) => ({
   bottom: y + radius,
 });
 const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+const isInside = ({ left, top, right, bottom }, size) =>
+  left >= 2 && top >= 0 && right <= size.width - 2 && bottom <= size.height;
+const pinBox = (pin) => boxAround(pin, PIN_RADIUS + 1);
 
 // SVG can't measure text before it draws it, so this errs on the wide side.
 const letterWidth = (letter) =>
@@ -96,9 +112,7 @@ function placeName({ place, x, y }, taken, size) {
     { anchor: 'middle', x, left: x - width / 2, top: y + gap - 2 },
     { anchor: 'middle', x, left: x - width / 2, top: y - gap - height + 2 },
   ].map((spot) => ({ ...spot, text, right: spot.left + width, bottom: spot.top + height }));
-  const isInside = ({ left, top, right, bottom }) =>
-    left >= 2 && top >= 0 && right <= size.width - 2 && bottom <= size.height;
-  return spots.find((spot) => isInside(spot) && !taken.some((box) => overlap(box, spot)));
+  return spots.find((spot) => isInside(spot, size) && !taken.some((box) => overlap(box, spot)));
 }
 
 /**
@@ -111,10 +125,14 @@ export function layOutPlaces(places, { centre, camera, size, reserved }) {
   for (const place of places) {
     const spot = { place, ...project(offsetFrom(centre, place), camera, size) };
     if (spot.x < 0 || spot.y < 0 || spot.x > size.width || spot.y > size.height) continue;
-    const box = boxAround(spot, PIN_RADIUS + 1);
-    const hasRoom = pins.length < MOST_PINS && !taken.some((other) => overlap(other, box));
-    (hasRoom ? pins : dots).push(spot);
-    if (hasRoom) taken.push(box);
+    const offsets = pins.length < MOST_NUDGED ? NUDGES : NUDGES.slice(0, Number(pins.length < MOST_PINS));
+    const pin = offsets
+      .map(([dx, dy]) => ({ place, x: spot.x + dx, y: spot.y + dy, spot }))
+      .find((tried) => isInside(pinBox(tried), size) && !taken.some((box) => overlap(box, pinBox(tried))));
+    if (pin) {
+      pins.push(pin);
+      taken.push(pinBox(pin));
+    } else dots.push(spot);
   }
   const dotBoxes = dots.map((dot) => boxAround(dot, 4));
   for (const pin of pins) {

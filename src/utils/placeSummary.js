@@ -1,4 +1,4 @@
-import { formatDuration } from './clock.js';
+import { durationText } from './clock.js';
 import { describeWalk, metresBetween } from './geo.js';
 import { describeOpening } from './hours.js';
 import { matchFactors, matchScore } from './match.js';
@@ -27,7 +27,7 @@ export function summarisePlace(place, timezone, viewpoint) {
     `match ${match}`,
     scoresInWords(place),
     `cost level ${place.costLevel} of 4`,
-    `allow ${formatDuration(place.durationMin)}`,
+    `allow ${durationText(place.durationMin)}`,
     opening.text.replace(' ·', ','),
     walk,
     reason,

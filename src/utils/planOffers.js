@@ -1,6 +1,6 @@
 import { PLANS } from '../constants/plans.js';
 import { isRunning } from './access.js';
-import { formatDate, localDate } from './dates.js';
+import { dateText, localDate } from './dates.js';
 import { plural } from './text.js';
 
 /** What each plan opens, counted from the catalogue. */
@@ -27,9 +27,9 @@ export function planUnlocks({ cities, categories, interests, activities }) {
 
 export function describeTerm(term, now) {
   if (!term) return null;
-  const date = formatDate(localDate(term.until));
+  const date = dateText(localDate(term.until));
   if (term.renews) return `Renews on ${date}`;
-  return isRunning(term, now) ? `Ends on ${date}` : `Ended on ${date}`;
+  return isRunning(term, now) ? `Ends on ${date}` : `Ran until ${date}`;
 }
 
 const OUTCOMES = {

@@ -3,7 +3,7 @@ import { failure } from './failures.js';
 export const TIMEOUT_MS = { usual: 15_000, long: 60_000 };
 
 /** Every network call goes through this, so that a silent server is an error instead of a wait. */
-export function withTimeout(promise, ms = TIMEOUT_MS.usual) {
+export function inTime(promise, ms = TIMEOUT_MS.usual) {
   let timer;
   const late = new Promise((_, reject) => {
     timer = setTimeout(() => reject(failure('timeout')), ms);

@@ -1,6 +1,6 @@
 // Puts the inputs of a match in words. Solo and social are each named by themselves, never as one figure.
 import { DIFFICULTIES, SCORES } from '../constants/catalogue.js';
-import { formatDuration } from './clock.js';
+import { durationText } from './clock.js';
 import { listInWords } from './text.js';
 
 export const scoreBand = (kind, score) => SCORES[kind].bands.find(([least]) => score >= least)[1];
@@ -33,12 +33,16 @@ const companyVerdict = ({ companyFit }) =>
 export function strongestReason(place, factors, { interests, categories }) {
   const { sharedInterestIds: shared, skillMismatch } = factors;
   if (skillMismatch) return skillMismatch > 0 ? 'Well above your level' : 'Well below your level';
+  // "Alone or for a chat" must be true of both scores, not of their blend.
+  const isLopsided =
+    wishOf(factors.company) === WISHES.both && Math.min(place.soloScore, place.socialScore) < 50;
+  const suitsCompany = companyVerdict(factors) === 'for' && !isLopsided;
   const reasons = [
     shared.length && [
       (30 * shared.length) / place.interestIds.length,
       `You like ${interests[shared[0]].name.toLowerCase()}`,
     ],
-    companyVerdict(factors) === 'for' && [0.003 * (factors.companyFit - 6000), wishOf(factors.company).short],
+    suitsCompany && [0.003 * (factors.companyFit - 6000), wishOf(factors.company).short],
     factors.inCategory && [5.25, `You chose ${categories[place.categoryId].name}`],
     !factors.costGap && [5, 'Right on your budget'],
     !factors.paceGap && [1, 'Suits your pace'],
@@ -77,7 +81,7 @@ function companyLine(factors, tonight) {
 }
 
 function paceLine(place, { paceGap }, pace) {
-  const visit = `A visit of ${formatDuration(place.durationMin)}`;
+  const visit = `A visit of ${durationText(place.durationMin)}`;
   if (!paceGap) return ['for', `${visit} suits your ${pace} pace.`];
   return ['against', `${visit} is ${paceGap > 0 ? 'long' : 'short'} for your ${pace} pace.`];
 }

@@ -1,5 +1,5 @@
 // Reads the part of RFC 5545's RRULE that meetups use, and refuses the rest instead of guessing.
-import { dateOfDay, dayOfDate } from './clock.js';
+import { isDate } from './clock.js';
 
 const DAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 
@@ -7,14 +7,14 @@ const DAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const whole = (least, most) => (text) =>
   /^[+-]?\d+$/.test(text) && Number(text) !== 0 && text >= least && text <= most ? Number(text) : null;
 
-const listOf = (read) => (text) => {
+const commaList = (read) => (text) => {
   const values = [...new Set(text.split(','))].map(read);
   return values.includes(null) ? null : values;
 };
 
 const readWeekday = (code) => DAY_CODES.indexOf(code) + 1 || null;
 
-function readDay(text) {
+function readByDay(text) {
   const weekday = readWeekday(text.slice(-2));
   const nth = text.length > 2 ? whole(-5, 5)(text.slice(0, -2)) : 0;
   return weekday && nth !== null ? { weekday, nth } : null;
@@ -25,8 +25,7 @@ function readUntil(text) {
   if (!found) return null;
   const [, year, month, day, hour = '23', minute = '59', utc] = found;
   const date = `${year}-${month}-${day}`;
-  const exists = !Number.isNaN(dayOfDate(date)) && dateOfDay(dayOfDate(date)) === date;
-  return exists ? { date, time: `${hour}:${minute}`, utc: Boolean(utc) } : null;
+  return isDate(date) ? { date, time: `${hour}:${minute}`, utc: Boolean(utc) } : null;
 }
 
 const PARTS = new Map([
@@ -34,9 +33,9 @@ const PARTS = new Map([
   ['INTERVAL', ['interval', whole(1, 999)]],
   ['COUNT', ['count', whole(1, 9999)]],
   ['UNTIL', ['until', readUntil]],
-  ['BYDAY', ['days', listOf(readDay)]],
-  ['BYMONTHDAY', ['monthDays', listOf(whole(-31, 31))]],
-  ['BYMONTH', ['months', listOf(whole(1, 12))]],
+  ['BYDAY', ['days', commaList(readByDay)]],
+  ['BYMONTHDAY', ['monthDays', commaList(whole(-31, 31))]],
+  ['BYMONTH', ['months', commaList(whole(1, 12))]],
   ['WKST', ['weekStart', readWeekday]],
 ]);
 

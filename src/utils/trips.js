@@ -1,6 +1,15 @@
-import { formatDate } from './dates.js';
+import { dayOfDate } from './clock.js';
+import { dateText } from './dates.js';
 
-const isUnderWay = (trip, today) => trip.startDate <= today && (!trip.endDate || today <= trip.endDate);
+const IDLE_DAYS = 30;
+
+export const coversDate = (trip, date) => trip.startDate <= date && (!trip.endDate || date <= trip.endDate);
+
+/** Under way today. A trip that was never given an end is over once nothing has happened in it for a month. */
+export function isLive(trip, records, today) {
+  const lastUsed = Math.max(...[trip.startDate, ...records.map(({ date }) => date)].map(dayOfDate));
+  return coversDate(trip, today) && (Boolean(trip.endDate) || dayOfDate(today) - lastUsed <= IDLE_DAYS);
+}
 
 /**
  * The stored trips, newest first, plus one for each set of records whose trip is gone. Those were
@@ -31,12 +40,12 @@ export function listTrips(tripsById, recordGroups, homeCurrency) {
 
 /** Of trips sorted newest first: the one under way, or else the next to start, or else the last one. */
 export const currentTrip = (trips, today) =>
-  trips.find((trip) => isUnderWay(trip, today)) ??
+  trips.find((trip) => coversDate(trip, today)) ??
   trips.findLast((trip) => trip.startDate > today) ??
   trips[0];
 
 export const readyMadeTrip = (city, today, currency) => ({
-  name: `${city?.name ?? 'My trip'}, ${formatDate(today, 'MMMM yyyy')}`,
+  name: `${city?.name ?? 'My trip'}, ${dateText(today, 'MMMM yyyy')}`,
   cityIds: city ? [city.id] : [],
   startDate: today,
   endDate: null,
@@ -45,4 +54,6 @@ export const readyMadeTrip = (city, today, currency) => ({
 });
 
 export const describeTripDates = ({ startDate, endDate }) =>
-  endDate ? `${formatDate(startDate)} – ${formatDate(endDate)}` : `From ${formatDate(startDate)}`;
+  endDate ? `${dateText(startDate)} – ${dateText(endDate)}` : `From ${dateText(startDate)}`;
+
+export const tripOption = (trip) => ({ key: trip.id, title: trip.name, detail: describeTripDates(trip) });

@@ -190,7 +190,9 @@ test('12. After deleting the account, the same email finds no profile or trips',
 
   await other.tap('Journal');
   await other.addEntry('From a phone that is still signed in.');
-  await other.sees(/server refused|Couldn’t sync/);
+  await other.tap('Back');
+  await other.menu('Settings');
+  await other.sees('You were signed out');
   expect((await adminDb().doc(`users/${account.uid}`).get()).exists).toBe(false);
   expect(await adminDb().doc(`users/${account.uid}`).listCollections()).toEqual([]);
 

@@ -10,11 +10,11 @@ test('a foreign expense needs a rate once, then takes the amount and two taps', 
   await phone.tap('Budget');
   await phone.addExpense('1,480', { note: '=SUM(A1)' });
   await phone.sees('Enter the rate that you got.');
-  await phone.sees(/Saving starts a trip called “Tokyo, /);
+  await expect(phone.find(/^Trip: Tokyo, /)).toBeVisible();
   await phone.type('Rate: 1 JPY in GBP', '0,0052');
   await phone.sees('¥1,480 is £7.70');
+  await phone.type('Rate: 1 JPY in GBP', '185');
   await phone.tap('Enter it the other way round');
-  await phone.type('Rate: 1 GBP in JPY', '185');
   await phone.tap('Save expense');
   await expectTotal(phone, '£8.00');
   await phone.addExpense('370');
@@ -119,4 +119,28 @@ test('deleting a trip says what goes with it, and spares an entry written offlin
   await expect.poll(() => onServer(account.uid, 'journal')).toHaveLength(2);
   await phone.foreground();
   await expect(phone.all('entry')).toHaveText([/Meanwhile, on the night train\./]);
+});
+
+test('records go in the trip under way, not a later one, and can be moved', async ({ phone }) => {
+  await phone.signIn(await newAccount({ records: livedInTrip({ expenses: 1, entries: 0 }) }), 'Lisbon');
+  await phone.tap('Budget');
+  await phone.tap(/Change trip/);
+  await phone.tap('New trip');
+  await phone.type('Name', 'Some day');
+  await phone.pickDate(/^Start/, '2099-07-01');
+  await phone.tap('Save trip');
+  await phone.sees('No expenses yet');
+  await phone.tap('Back');
+  await phone.all('place-card').first().click();
+  await phone.tap('Add to journal');
+  await expect(phone.find('Trip: Portugal, slowly')).toBeVisible();
+
+  await phone.relaunch();
+  await phone.tap('Budget');
+  await phone.tap(/^Pastel de nata/);
+  await phone.tap('Trip: Portugal, slowly');
+  await phone.tap(/^Some day/, 'radio');
+  await phone.sees('The date is outside this trip');
+  await phone.tap('Save expense');
+  await expect(phone.all('budget-summary')).toContainText(/still to come.*£2\.24/);
 });

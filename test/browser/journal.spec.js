@@ -1,5 +1,7 @@
 import { copyFile, rm } from 'node:fs/promises';
-import { cardNames, expect, test } from './support/fixtures.js';
+import { livedInTrip } from '../../dev/seed/samples.js';
+import { cardNames, expect, onServer, test } from './support/fixtures.js';
+import { newAccount } from './support/phone.js';
 
 test('Add to journal links the place, and the entry can be searched, edited, exported and deleted', async ({
   phone,
@@ -96,4 +98,33 @@ test('on a full disk a save says so and keeps what was typed', async ({ phone })
   await phone.page.evaluate(() => localStorage.removeItem('ballast'));
   await phone.tap('Save entry');
   await expect(phone.all('entry')).toHaveText([/No room for this\./]);
+});
+
+test('a parked draft stays out of a new entry, and never silently replaces a newer edit', async ({
+  phone,
+  unbox,
+}) => {
+  const account = await newAccount({ records: livedInTrip({ entries: 1 }) });
+  const other = await unbox();
+  for (const [one, text] of [
+    [phone, 'My draft.'],
+    [other, 'Finished elsewhere.'],
+  ]) {
+    await one.signIn(account);
+    await one.tap('Journal');
+    await one.all('entry').click();
+    await one.type('Entry', text);
+  }
+  await phone.tap('Back');
+  await phone.tap('Keep as a draft');
+  await phone.tap('New entry');
+  await expect(phone.field('Entry')).toHaveValue('');
+  await phone.tap('Back');
+
+  await other.tap('Save entry');
+  await expect.poll(() => onServer(account.uid, 'journal')).toMatchObject([{ text: 'Finished elsewhere.' }]);
+  await phone.foreground();
+  await phone.tap('Continue');
+  await phone.tap('Keep both');
+  await expect(phone.field('Entry')).toHaveValue('Finished elsewhere.\n\nMy draft.');
 });

@@ -48,6 +48,7 @@ test('cancelled, declined and pending purchases each say so and grant nothing', 
   await tellStore(storeAccount, 'settle');
   await phone.foreground();
   await expect(plan(phone, 'Insider')).toContainText('Yours');
+  await phone.sees('Insider is yours.');
 });
 
 test('a paid purchase that could not be verified is tried again at the next launch', async ({ unbox }) => {
@@ -101,4 +102,8 @@ test('a plan that won’t renew gives notice, then locks while open and offline,
   await phone.tap('Back');
   await phone.menu('Saved places');
   await expect(phone.all('saved-card')).toHaveAccessibleName(/solo \d+, social \d+/);
+  await phone.all('saved-card').click();
+  await phone.tap('Remove from saved');
+  await phone.tap('Back');
+  await phone.sees('Nothing saved yet');
 });

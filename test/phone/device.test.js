@@ -10,6 +10,7 @@ import { links } from '../../src/services/device/links.js';
 import { location } from '../../src/services/device/location.js';
 import { photoFiles } from '../../src/services/device/photoFiles.js';
 import { sharing } from '../../src/services/device/sharing.js';
+import { clearTemporaryFiles } from '../../src/services/device/temporaryFiles.js';
 import { builtWith, testOn } from './support/build.js';
 
 jest.mock('expo-calendar/legacy');
@@ -137,14 +138,16 @@ test('photos are kept by id in the documents folder, which the system never clea
   expect([await photoFiles.uri('dawn'), await photoFiles.read('dawn')]).toEqual([null, null]);
 });
 
-test('an export is shared as a file, which a second export replaces', async () => {
+test('an export is shared as a file, which a second export replaces and signing out removes', async () => {
   const file = { name: 'Kraków-expenses.csv', mimeType: 'text/csv' };
   await sharing.shareFile({ ...file, text: 'a longer first export' });
   await sharing.shareFile({ ...file, text: 'zł,12' });
   const [uri, options] = shareAsync.mock.lastCall;
-  expect(decodeURI(uri)).toBe(`${Paths.cache.uri}Kraków-expenses.csv`);
+  expect(decodeURI(uri)).toBe(`${Paths.cache.uri}exports/Kraków-expenses.csv`);
   expect(await new File(uri).text()).toBe('zł,12');
   expect(options.mimeType).toBe('text/csv');
+  await clearTemporaryFiles();
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('connectivity pings no outside address, and takes "unknown" for online', () => {

@@ -4,8 +4,9 @@ import { BUDGETS, EXPENSE_CATEGORIES, PACES } from '../../src/constants/options.
 import { LIMITS } from '../../src/constants/records.js';
 import { BATCH_SIZE } from '../../src/services/records/sync.js';
 import { convertTrip } from '../../src/utils/budget.js';
-import { entrySchema, expenseFigures, expenseSchema, quizSchema, tripSchema } from '../../src/utils/forms.js';
+import { entrySchema, expenseSchema, quizSchema, tripSchema } from '../../src/utils/forms.js';
 import { parseAmount } from '../../src/utils/money.js';
+import { expenseFigures } from '../../src/utils/rates.js';
 import { listTrips, readyMadeTrip } from '../../src/utils/trips.js';
 import { change, changes, FIELDS } from '../fixtures/records.js';
 import { createPhotoFiles } from '../sync/support/device.js';

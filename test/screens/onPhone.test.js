@@ -15,7 +15,9 @@ describe('the Map tab', () => {
     await launchInCity();
     await tap('Map');
     expect(mapsShown()).toEqual(['streets']);
-    fireEvent.press(screen.UNSAFE_getByProps({ title: 'Long Table' }));
+    fireEvent.press(
+      screen.UNSAFE_getAllByProps({ title: 'Long Table' }).find(({ props }) => props.coordinate),
+    );
     await tap(/^Long Table.*solo 20, social 90.*4 min on foot/);
     expect(screen.getByRole('heading', { name: 'Long Table' })).toBeOnTheScreen();
   });

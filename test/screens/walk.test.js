@@ -29,6 +29,7 @@ async function arrive() {
     'More time alone',
     'Next',
   );
+  await reach('Your climbing level comes with Insider.', /^Climbing/);
   await reach('Where to?', 'Save profile');
   await reach('Vila Alta comes with Wanderer', /^Vila Alta/);
   await reach(/^3 places ranked/, 'Back', /^Porto Claro/);

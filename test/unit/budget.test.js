@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { chartPage, convertTrip, dayStanding, summariseBudget } from '../../src/utils/budget.js';
 import { groupBy } from '../../src/utils/collections.js';
 import { expensesFile, journalFile } from '../../src/utils/exports.js';
-import { currentTrip, listTrips } from '../../src/utils/trips.js';
+import { currentTrip, isLive, listTrips } from '../../src/utils/trips.js';
 
 const trip = {
   id: 't',
@@ -43,7 +43,7 @@ test('a day is amber from 80% and red only above 100%', () => {
 test.each([
   ['under way', {}, '2027-04-04', 2500],
   ['over', { endDate: '2027-04-02' }, '2027-06-01', 5000],
-  ['still to come', {}, '2027-03-01', 10000],
+  ['still to come', {}, '2027-03-01', 0],
 ])('the daily average of a trip that is %s counts its days so far', (_, fields, today, average) => {
   expect(summariseBudget({ ...trip, ...fields }, [spend(10000)], today).dailyAverage).toBe(average);
 });
@@ -127,4 +127,20 @@ test('the journal exports oldest first', () => {
   expect(journalFile(trip, entries).text).toBe(
     'Spring\nFrom 1 Apr 2027\n\nThursday 1 April 2027\nEarlier\n\nFriday 2 April 2027 · Lisbon · A bar\nLater\n',
   );
+});
+
+test('what is paid before the trip or dated ahead neither lifts the average nor moves the chart off today', () => {
+  const budget = summariseBudget(
+    trip,
+    [spend(40000, { date: '2027-05-20' }), spend(2500), spend(82000, { date: '2027-01-02' })],
+    '2027-04-01',
+  );
+  expect(budget).toMatchObject({ total: 124500, dailyAverage: 2500 });
+  expect(chartPage(budget, 0, 14).days.at(-1)).toEqual({ date: '2027-04-01', spent: 2500 });
+});
+
+test('a trip with no end is over after a month without a record', () => {
+  expect(isLive(trip, [], '2027-07-01')).toBe(false);
+  expect(isLive(trip, [{ date: '2027-06-20' }], '2027-07-01')).toBe(true);
+  expect(isLive({ ...trip, endDate: '2027-08-01' }, [], '2027-07-01')).toBe(true);
 });

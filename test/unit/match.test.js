@@ -88,6 +88,8 @@ describe('in words', () => {
     ['You like street food', {}, { interestIds: ['street-food'] }],
     ['Good on your own', { soloScore: 95 }, { company: 5 }],
     ['Easy to get talking', { socialScore: 95 }, { company: 95 }],
+    ['Good alone or for a chat', { soloScore: 90, socialScore: 80 }, {}],
+    ['You chose Food', { soloScore: 100, socialScore: 49 }, { company: 40 }],
     ['You chose Food', {}, {}],
     ['Right on your budget', {}, { categoryIds: ['art'] }],
     ['Something different', { durationMin: 400 }, { categoryIds: ['art'], budget: 4 }],

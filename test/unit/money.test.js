@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { enteredRate, expenseFigures, rateFields } from '../../src/utils/forms.js';
+import { enteredRate, expenseFigures, rateFields } from '../../src/utils/rates.js';
 import {
   amountText,
   convert,
@@ -34,6 +34,7 @@ test.each([
   ['R$ 20', 'BRL', 2000],
   ['฿120', 'THB', 12000],
   ['25 zł', 'PLN', 2500],
+  ['Rs.50', 'INR', 5000],
   ['RM 12', 'MYR', 1200],
   ['Rp 50.000', 'IDR', 5000000],
 ])('"%s" in %s is %i hundredths', (text, currency, hundredths) => {

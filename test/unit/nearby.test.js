@@ -34,15 +34,19 @@ test('the view is to one scale both ways, with north up, and follows a drag and 
   expect(project(offset, zoomed(camera, 2), size)).toEqual(near(400, 0));
 });
 
-test('the better of two close places gets the pin, and the other can still be tapped', () => {
-  const places = [north(0, { name: 'Best' }), north(60, { name: 'Next door' }), north(9000, { name: 'Far' })];
+test('in a crowd the best place keeps its spot, the next are moved aside, and the rest are dots that take a tap', () => {
+  const places = [
+    ...Array.from({ length: 10 }, (_, at) => north(at, { name: `No. ${at}` })),
+    north(9000, { name: 'Far' }),
+  ];
   const { pins, dots } = layOutPlaces(places, { centre, size, camera: cameraFor(1000, size), reserved: [] });
-  expect([pins, dots].map((spots) => spots.map(({ place }) => place.name))).toEqual([
-    ['Best'],
-    ['Next door'],
+  expect(pins.slice(0, 2)).toMatchObject([
+    { x: 200, y: 200 },
+    { y: expect.closeTo(167.8), spot: { y: expect.closeTo(199.8) } },
   ]);
-  expect([185, 100].map((y) => placeAt([...pins, ...dots], { x: 200, y })?.name)).toEqual([
-    'Next door',
+  expect(pins.length + dots.length).toBe(10);
+  expect([190, 50].map((y) => placeAt([...pins, ...dots], { x: 200, y })?.name)).toEqual([
+    dots.at(-1).place.name,
     undefined,
   ]);
   const all = layOutPlaces(places, {
@@ -51,7 +55,7 @@ test('the better of two close places gets the pin, and the other can still be ta
     camera: cameraAround(centre, places, size),
     reserved: [],
   });
-  expect([...all.pins, ...all.dots]).toHaveLength(3);
+  expect([...all.pins, ...all.dots]).toHaveLength(11);
 });
 
 test('Walkable now keeps what is inside the ring and open on arrival', () => {

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { dayStanding } from '../../utils/budget.js';
 import { formatMoney } from '../../utils/money.js';
+import { coversDate } from '../../utils/trips.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
 import { Card, Cell } from '../Card.js';
@@ -17,10 +18,33 @@ const Figure = ({ label, text }) => (
   </Cell>
 );
 
-export function BudgetSummary({ trip: { dailyLimit, currency }, budget, today, onSetLimit }) {
+export function BudgetSummary({ trip, budget, today, onSetLimit }) {
+  const { dailyLimit, currency } = trip;
   const money = (hundredths) => formatMoney(hundredths, currency);
   const spent = budget.byDay.get(today) ?? 0;
   const standing = dayStanding(spent, dailyLimit);
+  const totals = (
+    <>
+      <Figure label="Trip total" text={money(budget.total)} />
+      <Figure
+        label="Daily average"
+        text={today < trip.startDate ? 'Not started' : money(budget.dailyAverage)}
+      />
+    </>
+  );
+
+  if (!coversDate(trip, today)) {
+    return (
+      <Card listed testID="budget-summary">
+        <AppText variant="label" tone="muted">
+          {today < trip.startDate ? 'This trip is still to come' : 'This trip is over'}
+        </AppText>
+        <Inline wrap stretch>
+          {totals}
+        </Inline>
+      </Card>
+    );
+  }
   return (
     <Card listed testID="budget-summary">
       <Inline wrap style={styles.apart}>
@@ -40,15 +64,14 @@ export function BudgetSummary({ trip: { dailyLimit, currency }, budget, today, o
         )}
       </Inline>
       {standing && <Meter thick share={spent / dailyLimit} tone={STANDINGS[standing].fill} />}
-      <Inline wrap top>
+      <Inline wrap stretch>
         {standing && (
           <Figure
             label={standing === 'over' ? 'Over by' : 'Left today'}
             text={money(Math.abs(dailyLimit - spent))}
           />
         )}
-        <Figure label="Trip total" text={money(budget.total)} />
-        <Figure label="Daily average" text={money(budget.dailyAverage)} />
+        {totals}
       </Inline>
     </Card>
   );

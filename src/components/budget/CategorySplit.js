@@ -19,7 +19,7 @@ export function CategorySplit({ budget: { byCategory, total }, currency }) {
   return (
     <Card listed>
       <AppText variant="title">By category</AppText>
-      <Inline gap="xxs" top style={styles.bar}>
+      <Inline gap="xxs" stretch style={styles.bar}>
         {parts.map(({ label, hue, share }) => (
           <View key={label} style={{ flexGrow: share, backgroundColor: palette[hue] }} />
         ))}

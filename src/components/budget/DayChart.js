@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SPACE } from '../../constants/scales.js';
 import { themed, usePalette } from '../../hooks/theme.js';
 import { chartPage, dayStanding } from '../../utils/budget.js';
-import { formatDate } from '../../utils/dates.js';
+import { dateText } from '../../utils/dates.js';
 import { formatMoney } from '../../utils/money.js';
 import { dotted } from '../../utils/text.js';
 import { AppText } from '../AppText.js';
@@ -22,7 +22,7 @@ export function DayChart({ trip: { dailyLimit, currency }, budget, today }) {
   const [page, setPage] = useState(0);
   const { days, hasEarlier, hasLater } = chartPage(budget, page, DAYS_A_PAGE);
   const tallest = Math.max(1, (dailyLimit ?? 0) * 1.15, ...days.map(({ spent }) => spent));
-  const range = [days[0], days.at(-1)].map(({ date }) => formatDate(date, 'd MMM')).join(' – ');
+  const range = [days[0], days.at(-1)].map(({ date }) => dateText(date, 'd MMM')).join(' – ');
 
   function renderDay({ date, spent }) {
     const standing = STANDINGS[dayStanding(spent, dailyLimit)];
@@ -35,7 +35,7 @@ export function DayChart({ trip: { dailyLimit, currency }, budget, today }) {
         key={date}
         accessible
         role="img"
-        aria-label={dotted(formatDate(date, 'd MMMM'), formatMoney(spent, currency), standing?.label)}
+        aria-label={dotted(dateText(date, 'd MMMM'), formatMoney(spent, currency), standing?.label)}
         style={styles.day}
       >
         <View style={[styles.bar, bar]} />

@@ -13,7 +13,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, onOpen }) {
   const paid = expense.currency !== expense.homeCurrency && formatMoney(expense.amount, expense.currency);
   return (
     <Row
-      testID="expense"
+      lines={2}
       lead={<Tile icon={icon} hue={hue} size={38} />}
       title={expense.note || label}
       detail={expense.note && label}

@@ -11,7 +11,7 @@ const STATES = {
   locked: { spoken: 'locked', badge: <Badge label="Wanderer" icon="lock" tone="paid" /> },
   stored: {
     spoken: 'open, available offline',
-    badge: <Badge label="Offline" icon="check-circle" tone="good" />,
+    badge: <Badge label="Works offline" icon="check" tone="good" />,
   },
   open: { spoken: 'open' },
 };

@@ -14,7 +14,7 @@ const ORDER = Object.keys(EMERGENCY_SERVICES);
 export function EmergencyNumbers({ numbers, onCall }) {
   const sorted = [...numbers].sort((a, b) => ORDER.indexOf(a.service) - ORDER.indexOf(b.service));
   return (
-    <Inline wrap top>
+    <Inline wrap stretch>
       {[...groupBy(sorted, ({ number }) => number)].map(([number, entries], at) => {
         const services = entries.map(({ service }) => EMERGENCY_SERVICES[service]);
         const label = services.map((service) => service.label).join(' · ');

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useServices } from '../../hooks/useServices.js';
-import { formatDate } from '../../utils/dates.js';
+import { dateText } from '../../utils/dates.js';
 import { PickField } from './PickField.js';
 
 /** With a `placeholder` the date is optional, and its picker opens on `suggested`. */
@@ -14,7 +14,7 @@ export function DateField({ control, name, label, placeholder, suggested }) {
     <PickField
       label={label}
       icon="calendar-blank-outline"
-      text={value && formatDate(value, 'EEE d MMM yyyy')}
+      text={value && dateText(value, 'EEE d MMM yyyy')}
       placeholder={placeholder}
       error={error?.message}
       onClear={placeholder && (() => onChange(null))}

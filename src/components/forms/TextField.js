@@ -10,6 +10,7 @@ import { Labelled } from './Labelled.js';
 /** `button` is an icon button inside the field's right edge. */
 export function TextField({ control, name, label, hint, fill, figure, button, ...props }) {
   const styles = useStyles();
+  const [textHeight, setTextHeight] = useState(0);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -26,8 +27,15 @@ export function TextField({ control, name, label, hint, fill, figure, button, ..
           onBlur={onBlur}
           error={Boolean(error)}
           outlineStyle={styles.outline}
+          onContentSizeChange={
+            props.multiline && (({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height))
+          }
           style={[styles.input, !props.multiline && styles.line]}
-          contentStyle={[props.multiline && styles.lines, figure && styles.figure, button && styles.beside]}
+          contentStyle={[
+            props.multiline && [styles.lines, { minHeight: Math.max(180, textHeight) }],
+            figure && styles.figure,
+            button && styles.beside,
+          ]}
           {...props}
         />
         {button && (
@@ -64,7 +72,7 @@ const useStyles = themed((palette) => ({
   input: { backgroundColor: palette.card },
   outline: { borderRadius: RADIUS.tile },
   line: { height: SIZE.row },
-  lines: { minHeight: 180, maxHeight: 280, paddingTop: SPACE.md, paddingBottom: SPACE.md, lineHeight: 23 },
+  lines: { paddingTop: SPACE.md, paddingBottom: SPACE.md, lineHeight: 23 },
   figure: { fontFamily: FONTS.bold, fontSize: TYPE.figure.fontSize },
   beside: { paddingRight: SIZE.row },
   button: { position: 'absolute', top: SPACE.xs, right: SPACE.xs, zIndex: 1 },

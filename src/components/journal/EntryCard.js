@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/scales.js';
 import { themed } from '../../hooks/theme.js';
-import { formatDate } from '../../utils/dates.js';
+import { dateText } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
 import { AppText } from '../AppText.js';
 import { Card } from '../Card.js';
@@ -22,24 +22,24 @@ export const EntryCard = memo(function EntryCard({ entry, startsDay, onOpen }) {
       <View aria-hidden style={styles.rail}>
         {startsDay && (
           <AppText variant="figure" allowFontScaling={false}>
-            {formatDate(date, 'd')}
+            {dateText(date, 'd')}
           </AppText>
         )}
         {startsDay && (
           <AppText variant="caption" tone="muted" allowFontScaling={false} style={styles.month}>
-            {formatDate(date, 'MMM')}
+            {dateText(date, 'MMM')}
           </AppText>
         )}
         <View style={styles.line} />
       </View>
       <Card
         testID="entry"
-        label={dotted(formatDate(date, 'd MMMM yyyy'), cityName, placeName, photoId && 'With a photo', text)}
+        label={dotted(dateText(date, 'd MMMM yyyy'), cityName, placeName, photoId && 'With a photo', text)}
         onPress={() => onOpen(id)}
         style={styles.card}
       >
         <AppText variant="label" tone="muted">
-          {dotted(formatDate(date, 'EEEE'), cityName)}
+          {dotted(dateText(date, 'EEEE'), cityName)}
         </AppText>
         {photoId && <Photo id={photoId} />}
         <AppText numberOfLines={5}>{text}</AppText>

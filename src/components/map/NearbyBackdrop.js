@@ -2,7 +2,7 @@ import { Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-n
 import { tint } from '../../constants/palettes.js';
 import { FONTS } from '../../constants/scales.js';
 import { usePalette } from '../../hooks/theme.js';
-import { formatDistance, WALK_RING_M } from '../../utils/geo.js';
+import { distanceText, WALK_RING_M } from '../../utils/geo.js';
 import { ringsInView, stepFor } from '../../utils/nearby.js';
 
 const SMALL = { fontFamily: FONTS.medium, fontSize: 10 };
@@ -68,7 +68,7 @@ export function NearbyBackdrop({ origin, camera, size, hasPosition }) {
             y={label.top + 13.5}
             textAnchor="middle"
             fill={palette.accent}
-          >{`15 min walk · ${formatDistance(WALK_RING_M)}`}</Text>
+          >{`15 min walk · ${distanceText(WALK_RING_M)}`}</Text>
           <Circle {...around} r={16} fill={tint(palette.accent, 0.22)} />
           <Circle {...around} r={7} fill={palette.accent} stroke={palette.text} strokeWidth={2} />
         </G>
@@ -92,18 +92,12 @@ export function Bearings({ camera, size }) {
         N
       </Text>
       <Path
-        testID="scale-bar"
         d={`M16 ${size.height - 16}v6h${step / camera.scale}v-6`}
         fill="none"
         stroke={palette.soft}
         strokeWidth={1.5}
       />
-      <Text
-        {...SMALL}
-        x={16}
-        y={size.height - 22}
-        fill={palette.soft}
-      >{`${formatDistance(step)} a ring`}</Text>
+      <Text {...SMALL} x={16} y={size.height - 22} fill={palette.soft}>{`${distanceText(step)} a ring`}</Text>
     </>
   );
 }

@@ -8,7 +8,8 @@ import { NAME_SIZE, PIN_RADIUS } from '../../utils/nearby.js';
 import { Icon } from '../Icon.js';
 import { Tappable } from '../Tappable.js';
 
-const dotPath = ({ x, y }) => `M${Math.round(x) - 4} ${Math.round(y)}a4 4 0 1 0 8 0a4 4 0 1 0-8 0`;
+const dotPath = ({ x, y }, r) =>
+  `M${Math.round(x) - r} ${Math.round(y)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0-${2 * r} 0`;
 
 export function PinShapes({ pins, dots, selectedId }) {
   const palette = usePalette();
@@ -28,9 +29,9 @@ export function PinShapes({ pins, dots, selectedId }) {
         {place.id === selectedId && (
           <Circle cx={x} cy={y} r={PIN_RADIUS + 8} fill={tint(colourOf(pin), 0.35)} />
         )}
-        <Circle cx={x} cy={y} r={PIN_RADIUS} fill={colourOf(pin)} stroke={palette.card} strokeWidth={2} />
+        <Circle cx={x} cy={y} r={PIN_RADIUS} fill={colourOf(pin)} stroke={palette.page} strokeWidth={2} />
         {name && (
-          <Text {...text} stroke={palette.card} strokeWidth={3} strokeLinejoin="round">
+          <Text {...text} stroke={palette.page} strokeWidth={3} strokeLinejoin="round">
             {name.text}
           </Text>
         )}
@@ -46,8 +47,19 @@ export function PinShapes({ pins, dots, selectedId }) {
   return (
     <>
       {[...groupBy(dots, colourOf)].map(([colour, group]) => (
-        <Path key={colour} d={group.map(dotPath).join('')} fill={colour} />
+        <Path key={colour} d={group.map((dot) => dotPath(dot, 4)).join('')} fill={colour} />
       ))}
+      {pins
+        .filter(({ x, y, spot }) => x !== spot.x || y !== spot.y)
+        .map(({ x, y, spot }) => (
+          <Path
+            key={spot.place.id}
+            d={`M${x} ${y}L${spot.x} ${spot.y}${dotPath(spot, 2)}`}
+            stroke={colourOf(spot)}
+            strokeWidth={1.5}
+            fill={colourOf(spot)}
+          />
+        ))}
       {pins.map(renderPin)}
     </>
   );

@@ -4,24 +4,15 @@ import { AppText } from '../AppText.js';
 import { Badge } from '../Badge.js';
 import { Card, Cell } from '../Card.js';
 import { Icon } from '../Icon.js';
-import { Inline, Stack } from '../Layout.js';
-import { Tile } from '../Tile.js';
+import { Inline } from '../Layout.js';
+import { TitledTile } from '../TitledTile.js';
 
 export function MeetupHead({ meetup, underWay, large }) {
   const { label, icon, hue } = MEETUP_TYPES[meetup.type];
   return (
-    <Inline gap="md">
-      <Tile icon={icon} hue={hue} />
-      <Stack gap="xxs" fill>
-        <AppText variant={large ? 'figure' : 'title'} role={large ? 'heading' : undefined}>
-          {meetup.title}
-        </AppText>
-        <AppText variant="meta" tone="muted">
-          {label}
-        </AppText>
-      </Stack>
+    <TitledTile icon={icon} hue={hue} title={meetup.title} meta={label} large={large}>
       {underWay && <Badge label="On now" tone="good" />}
-    </Inline>
+    </TitledTile>
   );
 }
 
@@ -41,7 +32,7 @@ export function OccurrenceCard({ occurrence: { meetup, startTime, endTime, under
             <Icon name="clock-outline" size={16} tone="accent" />
             <AppText variant="title">{time}</AppText>
           </Inline>
-          <Inline top>
+          <Inline stretch>
             <Icon name="map-marker-outline" size={16} tone="accent" />
             <AppText variant="meta" tone="soft" fill>
               {meetup.venue}

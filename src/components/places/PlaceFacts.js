@@ -2,25 +2,14 @@ import { StyleSheet } from 'react-native';
 import { categoryLook } from '../../constants/palettes.js';
 import { SPACE } from '../../constants/scales.js';
 import { AppText } from '../AppText.js';
-import { Inline, Stack } from '../Layout.js';
-import { Tile } from '../Tile.js';
+import { Inline } from '../Layout.js';
+import { TitledTile } from '../TitledTile.js';
 import { MatchRing } from './MatchRing.js';
 import { OpenStatus } from './OpenStatus.js';
 import { ScoreCells } from './Scores.js';
 
-export const PlaceHead = ({ place, meta, large, children }) => (
-  <Inline gap="md">
-    <Tile {...categoryLook(place.categoryId)} />
-    <Stack gap="xxs" fill>
-      <AppText variant={large ? 'figure' : 'title'} role={large ? 'heading' : undefined}>
-        {place.name}
-      </AppText>
-      <AppText variant="meta" tone="muted">
-        {meta}
-      </AppText>
-    </Stack>
-    {children}
-  </Inline>
+export const PlaceHead = ({ place, ...props }) => (
+  <TitledTile {...categoryLook(place.categoryId)} title={place.name} {...props} />
 );
 
 /** What a place's card holds, on the Shortlist and on the Map. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { COST_LEVELS, DIFFICULTIES } from '../../constants/catalogue.js';
-import { formatDuration } from '../../utils/clock.js';
-import { formatDate } from '../../utils/dates.js';
+import { durationText } from '../../utils/clock.js';
+import { dateText } from '../../utils/dates.js';
 import { costSigns } from '../../utils/placeSummary.js';
 import { dotted } from '../../utils/text.js';
 import { AppText } from '../AppText.js';
@@ -30,7 +30,7 @@ export const PlaceNotes = ({ place, activity }) => (
   <Section title="Good to know">
     <Card>
       <Fact icon="weather-sunset" label="Best time" text={place.bestTime} />
-      <Fact icon="timer-sand" label="Time to allow" text={formatDuration(place.durationMin)} />
+      <Fact icon="timer-sand" label="Time to allow" text={durationText(place.durationMin)} />
       <Fact
         icon="cash-multiple"
         label={dotted('Cost', costSigns(place.costLevel))}
@@ -64,7 +64,7 @@ export const WeekHours = ({ place, week }) => (
         ))}
       <AppText variant="meta" tone="muted">
         {place.checkedAt
-          ? `Local time. Confirmed on ${formatDate(place.checkedAt)}.`
+          ? `Local time. Confirmed on ${dateText(place.checkedAt)}.`
           : 'Confirm before you go.'}
       </AppText>
     </Card>

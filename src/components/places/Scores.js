@@ -30,7 +30,7 @@ export const ScoreCells = memo(function ScoreCells({ place }) {
 });
 
 export const ScoreCards = ({ place }) => (
-  <Inline top>
+  <Inline stretch>
     {Object.entries(SCORES).map(([kind, { label, icon, field, question }]) => (
       <Card
         key={kind}

@@ -1,4 +1,4 @@
-// The six questions. Each `Answers` takes the field's `value` and `onChange`, and what `useQuiz` adds.
+// The six questions. Each `Answers` takes the field's `value` and `onChange`, and what the quiz screen adds.
 import { StyleSheet } from 'react-native';
 import { DIFFICULTIES } from '../../constants/catalogue.js';
 import { BUDGETS, PACES } from '../../constants/options.js';
@@ -49,8 +49,7 @@ const BudgetAnswers = (props) => (
 );
 
 const CategoryAnswers = ({ index, value, onChange }) => (
-  <Inline wrap top>
-    {' '}
+  <Inline wrap stretch>
     {index.categories.map(({ id, name }) => (
       <ChoiceTile
         key={id}

@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CitySheet } from '../../components/cities/CitySheet.js';
 import { PickField } from '../../components/forms/PickField.js';
 import { PickSheet } from '../../components/overlays/PickSheet.js';
-import { cityFields, placeFields } from '../../hooks/useEntryForm.js';
 import {
   cityKey,
   selectCitiesById,
@@ -14,6 +13,7 @@ import {
   selectTaxonomy,
 } from '../../store/catalogue.js';
 import { loadCity } from '../../store/cityLoading.js';
+import { cityFields, placeFields } from '../../store/entryOpening.js';
 import { byName } from '../../utils/text.js';
 
 function PlaceSheet({ cityId, placeId, onPick, onClose }) {

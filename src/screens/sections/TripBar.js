@@ -13,7 +13,7 @@ import { SIZE, SPACE } from '../../constants/scales.js';
 import { selectOnline } from '../../store/session.js';
 import { selectTrips, tripChosen } from '../../store/trips.js';
 import { dotted } from '../../utils/text.js';
-import { describeTripDates } from '../../utils/trips.js';
+import { describeTripDates, tripOption } from '../../utils/trips.js';
 
 /** The trip selector that Budget and Journal share. */
 export function TripBar({ trip }) {
@@ -53,7 +53,7 @@ export function TripBar({ trip }) {
       {choosing && (
         <PickSheet
           title="Your trips"
-          options={trips.map((one) => ({ key: one.id, title: one.name, detail: describeTripDates(one) }))}
+          options={trips.map(tripOption)}
           pickedKeys={[trip.id]}
           action={{ label: 'New trip', icon: 'plus', onPress: startTrip }}
           onPick={(id) => dispatch(tripChosen(id))}

@@ -17,6 +17,7 @@ import {
   selectRequest,
 } from '../../store/catalogue.js';
 import { loadCity, loadIndex } from '../../store/cityLoading.js';
+import { selectEntitlement } from '../../store/plans.js';
 import { openRecords, selectRecordsError, selectRecordsStatus } from '../../store/records.js';
 
 export const Waiting = ({ what, error, onRetry }) =>
@@ -44,6 +45,7 @@ export function CityGate({ cityId, children }) {
   const locked = useSelector((state) => selectIsLocked(state, cityId));
   const loaded = useSelector((state) => Boolean(selectContentOf(state, cityId)));
   const error = useSelector((state) => selectRequest(state, cityKey(cityId)).error);
+  const hadWanderer = useSelector((state) => Boolean(selectEntitlement(state).wanderer));
   const wanted = Boolean(city) && !locked && !loaded;
   const chooseAnother = { label: 'Choose another city', onPress: () => navigation.navigate(ROUTES.cities) };
 
@@ -66,7 +68,7 @@ export function CityGate({ cityId, children }) {
       <BlankState
         drawing="lock"
         title={`${city.name} needs Wanderer`}
-        reason="Your saved places, budget and journal are all still here."
+        reason={`${hadWanderer ? 'Your plan has run out. If it has renewed, it opens again when you’re online. ' : ''}Your saves, budget and journal are all still here.`}
         action={{ label: 'See plans', kind: 'paid', onPress: seePlans }}
       >
         <Button kind="quiet" {...chooseAnother} />

@@ -9,7 +9,7 @@ import { selectCity } from '../../store/catalogue.js';
 import { selectMeetupTonight } from '../../store/meetups.js';
 import { selectEndingSoon, selectEntitlement } from '../../store/plans.js';
 import { positionWanted, selectPositionStatus } from '../../store/position.js';
-import { formatDate, localDate } from '../../utils/dates.js';
+import { dateText, localDate } from '../../utils/dates.js';
 
 export function MeetupTonightNotice() {
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function PlanEndingNotices() {
       listed
       tone="paid"
       icon="lock-clock"
-      text={`${PLANS[plan].name} ends on ${formatDate(localDate(entitlement[plan].until), 'EEEE d MMMM')} and won’t renew.`}
+      text={`${PLANS[plan].name} ends on ${dateText(localDate(entitlement[plan].until), 'EEEE d MMMM')} and won’t renew.`}
       action={{ label: 'Plans', onPress: () => navigation.navigate(ROUTES.plans) }}
     />
   ));
@@ -51,7 +51,7 @@ export function SignInAgainNotice({ listed }) {
         listed={listed}
         tone="warn"
         icon="account-alert-outline"
-        text="You were signed out. Your data is still on this phone."
+        text="You were signed out. Your data is still on this phone. If you deleted the account, sign out in Settings to clear it."
         action={{ label: 'Sign in again', onPress: () => navigation.navigate(ROUTES.signIn) }}
       />
     )

@@ -13,7 +13,7 @@ import {
   writeBatch,
 } from 'firebase/firestore/lite';
 import { PROFILE_ID } from '../../constants/records.js';
-import { TIMEOUT_MS, withTimeout } from '../../utils/promises.js';
+import { TIMEOUT_MS, inTime } from '../../utils/promises.js';
 
 const PAGE_SIZE = 200;
 const REFUSALS = ['permission-denied', 'invalid-argument'];
@@ -32,7 +32,7 @@ function cursorAt(snapshot) {
 export function createCloudRecords({ db, uid, photoFiles }) {
   const refTo = (kind, id) => (kind === 'profile' ? doc(db, 'users', uid) : doc(db, 'users', uid, kind, id));
   const read = (kind, id) =>
-    withTimeout(getDoc(refTo(kind, id)), kind === 'photos' ? TIMEOUT_MS.long : TIMEOUT_MS.usual);
+    inTime(getDoc(refTo(kind, id)), kind === 'photos' ? TIMEOUT_MS.long : TIMEOUT_MS.usual);
 
   async function fetch(kind, id) {
     const snapshot = await read(kind, id);
@@ -55,7 +55,7 @@ export function createCloudRecords({ db, uid, photoFiles }) {
         ...after,
         limit(PAGE_SIZE),
       );
-      const { docs } = await withTimeout(getDocs(page));
+      const { docs } = await inTime(getDocs(page));
       return {
         records: docs.map((snapshot) => toRecord(snapshot.id, snapshot)),
         cursor: docs.length ? cursorAt(docs.at(-1)) : null,
@@ -73,7 +73,7 @@ export function createCloudRecords({ db, uid, photoFiles }) {
           if (kind === 'photos' && !record.deleted) fields.data = await photoFiles.read(id).catch(() => null);
           batch.set(refTo(kind, id), { ...fields, syncedAt: serverTimestamp() });
         }
-        await withTimeout(batch.commit(), TIMEOUT_MS.long);
+        await inTime(batch.commit(), TIMEOUT_MS.long);
         return true;
       } catch (error) {
         if (REFUSALS.includes(error.code)) return false;

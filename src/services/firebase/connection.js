@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { TIMEOUT_MS, withTimeout } from '../../utils/promises.js';
+import { TIMEOUT_MS, inTime } from '../../utils/promises.js';
 
 // Firestore Lite, because on React Native the full client keeps neither its cache nor its queue on disk.
 export function connectFirebase(options, persistence) {
@@ -11,5 +11,5 @@ export function connectFirebase(options, persistence) {
 }
 
 export async function callFunction(firebase, name, data, ms = TIMEOUT_MS.long) {
-  return (await withTimeout(httpsCallable(firebase().functions, name)(data), ms)).data;
+  return (await inTime(httpsCallable(firebase().functions, name)(data), ms)).data;
 }

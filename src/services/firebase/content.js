@@ -1,6 +1,6 @@
 import { collection, getDocs, query, where } from 'firebase/firestore/lite';
 import { CITY_COLLECTIONS, INDEX_COLLECTIONS, usableDocuments } from '../../utils/content.js';
-import { withTimeout } from '../../utils/promises.js';
+import { inTime } from '../../utils/promises.js';
 
 export function createContent(firebase) {
   async function fetchAll(names, ...constraints) {
@@ -14,7 +14,7 @@ export function createContent(firebase) {
         ),
       ];
     };
-    return Object.fromEntries(await withTimeout(Promise.all(names.map(fetchOne))));
+    return Object.fromEntries(await inTime(Promise.all(names.map(fetchOne))));
   }
 
   return {

@@ -1,6 +1,6 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { PLAN_IDS } from '../../constants/plans.js';
-import { TIMEOUT_MS, withTimeout } from '../../utils/promises.js';
+import { TIMEOUT_MS, inTime } from '../../utils/promises.js';
 import { callFunction } from './connection.js';
 
 function termOf(stored, plan) {
@@ -14,7 +14,7 @@ export function createEntitlements(firebase) {
     askAboutRenewals: () => callFunction(firebase, 'refreshEntitlement', {}, TIMEOUT_MS.usual),
 
     async read(uid) {
-      const snapshot = await withTimeout(getDoc(doc(firebase().db, 'users', uid, 'entitlement', 'current')));
+      const snapshot = await inTime(getDoc(doc(firebase().db, 'users', uid, 'entitlement', 'current')));
       return Object.fromEntries(PLAN_IDS.map((plan) => [plan, termOf(snapshot.data(), plan)]));
     },
   };

@@ -72,7 +72,7 @@ const strayStrings = ({ type, children }) =>
 
 /** Moves the test's clock past the app's promises and short timers. */
 async function settle() {
-  await act(() => jest.advanceTimersByTimeAsync(200));
+  await act(() => jest.advanceTimersByTimeAsync(400));
   expect(strayStrings({ children: [screen.toJSON()].flat() })).toEqual([]);
 }
 

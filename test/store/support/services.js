@@ -2,7 +2,7 @@ import { createBilling } from '../../../src/services/billing.js';
 import { createRecords } from '../../../src/services/records/index.js';
 import { createStorage } from '../../../src/services/storage.js';
 import { failure } from '../../../src/utils/failures.js';
-import { withTimeout } from '../../../src/utils/promises.js';
+import { inTime } from '../../../src/utils/promises.js';
 import { intercepted } from '../../sync/support/server.js';
 
 jest.mock('expo-crypto', () => ({
@@ -20,7 +20,7 @@ export function servicesFor(phone, backend) {
     phone.requests.push(name);
     return phone.trouble[name] ? phone.trouble[name](call, ...args) : call();
   }
-  const overNetwork = (service) => intercepted(service, (...parts) => withTimeout(request(...parts)));
+  const overNetwork = (service) => intercepted(service, (...parts) => inTime(request(...parts)));
 
   const watcher = (name, current) => (listener) => {
     phone.listeners[name] = listener;
@@ -48,6 +48,7 @@ export function servicesFor(phone, backend) {
     storage,
     cloudFor,
     photoFiles,
+    clearTemporaryFiles: async () => {},
     records: createRecords({ storage, cloudFor, now: () => Date.now() + phone.clockError }),
     content: overNetwork(remote.content),
     billingFor: (uid) => createBilling({ storefront, entitlements: overNetwork(remote.entitlements), uid }),
@@ -57,6 +58,7 @@ export function servicesFor(phone, backend) {
         create: enter,
         remove: async (password) => backend.userFor({ ...phone.session, password }),
       }),
+      checkSession: async () => {},
       signOut: async () => phone.setSession(null),
       watch: watcher('session', () => phone.session),
     },

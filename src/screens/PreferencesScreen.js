@@ -18,7 +18,7 @@ import { AccountSettings } from './sections/AccountSettings.js';
 
 const labelOf = (options, chosen) => options.find(({ value }) => value === chosen).label;
 
-export function SettingsScreen({ navigation: { navigate } }) {
+export function PreferencesScreen({ navigation: { navigate } }) {
   const dispatch = useDispatch();
   const { pace, budget, company, homeCurrency } = useSelector(selectProfile);
   const appearance = useSelector(selectAppearance);

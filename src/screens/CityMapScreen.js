@@ -22,7 +22,7 @@ import { summarisePlace } from '../utils/placeSummary.js';
 import { LocationNotice } from './sections/notices.js';
 import { NoMatches, PlaceControls } from './sections/PlaceControls.js';
 
-export function MapScreen() {
+export function CityMapScreen() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const openPlace = useOpenPlace();
@@ -102,6 +102,5 @@ const useStyles = themed((palette) => ({
     overflow: 'hidden',
     borderTopWidth: 1,
     borderColor: palette.border,
-    backgroundColor: palette.card,
   },
 }));
