@@ -1,4 +1,4 @@
-// Redraws assets/ from the mark: node dev/drawIcons.js
+// npm run icons: redraws assets/ from the mark.
 import { chromium } from '@playwright/test';
 import { MARK } from '../src/constants/mark.js';
 import { PALETTES, SKY } from '../src/constants/palettes.js';

@@ -20,7 +20,7 @@ function readCity(source, cityId, countries, phrasebooks, problems) {
   const phrases = readList('phrases', schemas.orOmitted(schemas.cityPhrase));
   if (!city || !countries) return {};
 
-  const { name, countryCode, region, lat, lon, timezone, tier } = city.doc;
+  const { countryCode } = city.doc;
   if (!countries.has(countryCode)) {
     problems.push(problemAt(city.origin, 'countryCode', `"${countryCode}" is not in countries.yaml`));
   }
@@ -28,7 +28,8 @@ function readCity(source, cityId, countries, phrasebooks, problems) {
   if (!country) return {};
 
   const { countryName = country.doc.name, currency = country.doc.currency } = city.doc;
-  const doc = { id: cityId, name, countryCode, countryName, currency, region, lat, lon, timezone, tier };
+  const own = Object.entries(city.doc).filter(([field]) => !CITY_COLLECTIONS.includes(field));
+  const doc = { id: cityId, ...Object.fromEntries(own), countryName, currency };
   return {
     cities: [{ ...city, doc }],
     places: places.map((entry) => withFields(entry, parseHours(entry.doc.hours ?? ''))),

@@ -19,6 +19,8 @@ const NUDGES = [
   [-31, 31],
   [31, 31],
 ];
+// These get their names before lesser pins take the room.
+const NAMED_FIRST = 3;
 const LONGEST_NAME = 22;
 const SCALE_RANGE = [0.4, 400];
 const STEPS_M = [20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000];
@@ -122,6 +124,11 @@ function placeName({ place, x, y }, taken, size) {
 export function layOutPlaces(places, { centre, camera, size, reserved }) {
   const taken = [...reserved];
   const [pins, dots] = [[], []];
+
+  function giveName(pin, bestAvoided) {
+    pin.name = placeName(pin, [...taken, ...bestAvoided], size) ?? placeName(pin, taken, size);
+    if (pin.name) taken.push(pin.name);
+  }
   for (const place of places) {
     const spot = { place, ...project(offsetFrom(centre, place), camera, size) };
     if (spot.x < 0 || spot.y < 0 || spot.x > size.width || spot.y > size.height) continue;
@@ -132,13 +139,11 @@ export function layOutPlaces(places, { centre, camera, size, reserved }) {
     if (pin) {
       pins.push(pin);
       taken.push(pinBox(pin));
+      if (pins.length <= NAMED_FIRST) giveName(pin, []);
     } else dots.push(spot);
   }
   const dotBoxes = dots.map((dot) => boxAround(dot, 4));
-  for (const pin of pins) {
-    pin.name = placeName(pin, [...taken, ...dotBoxes], size) ?? placeName(pin, taken, size);
-    if (pin.name) taken.push(pin.name);
-  }
+  for (const pin of pins.slice(NAMED_FIRST)) giveName(pin, dotBoxes);
   return { pins, dots };
 }
 

@@ -11,6 +11,8 @@ test('1. A new guest who finishes the quiz sees exactly ten unlocked cities', as
   await phone.startAsGuest({ company: 10 });
   await expect(phone.find(/, locked$/)).toHaveCount(137);
   await expect(phone.find(/, open$/)).toHaveCount(10);
+  await phone.type('Search by city or country', 'saigon');
+  await expect(phone.all('city')).toHaveText([/Ho Chi Minh City/]);
 });
 
 test('2. A locked city opens Plans and loads no place data', async ({ phone }) => {

@@ -55,7 +55,7 @@ export const WeekHours = ({ place, week }) => (
       {place.hours.length === 0 && <AppText>We don’t know this place’s hours.</AppText>}
       {place.hours.length > 0 &&
         week.map(({ name, isToday, shifts }) => (
-          <Inline key={name} top wrap style={styles.day}>
+          <Inline key={name} stretch wrap style={styles.day}>
             <AppText tone={isToday ? 'accent' : 'soft'}>{isToday ? `${name} (today)` : name}</AppText>
             <AppText tone={isToday ? 'accent' : shifts.length ? 'soft' : 'muted'} style={styles.shifts}>
               {shifts.join('\n') || 'Closed'}

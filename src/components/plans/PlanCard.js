@@ -26,7 +26,7 @@ export function PlanCard({ name, icon, tone = 'paid', status, held, featured, un
       </Inline>
       <Stack gap="xs">
         {unlocks.map((text) => (
-          <Inline key={text} top>
+          <Inline key={text} stretch>
             <Icon name="check" tone={tone} />
             <AppText tone="soft" fill>
               {text}
