@@ -88,10 +88,18 @@ export const boxAround = ({ x, y }, radius) => ({
   right: x + radius,
   bottom: y + radius,
 });
-const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+const isClear = (a, boxes) =>
+  !boxes.some((b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom);
 const isInside = ({ left, top, right, bottom }, size) =>
   left >= 2 && top >= 0 && right <= size.width - 2 && bottom <= size.height;
 const pinBox = (pin) => boxAround(pin, PIN_RADIUS + 1);
+const dotBox = (dot) => boxAround(dot, 4);
+const stemBox = ({ x, y, spot }) => ({
+  left: Math.min(x, spot.x) - 4,
+  top: Math.min(y, spot.y) - 4,
+  right: Math.max(x, spot.x) + 4,
+  bottom: Math.max(y, spot.y) + 4,
+});
 
 // SVG can't measure text before it draws it, so this errs on the wide side.
 const letterWidth = (letter) =>
@@ -114,7 +122,7 @@ function placeName({ place, x, y }, taken, size) {
     { anchor: 'middle', x, left: x - width / 2, top: y + gap - 2 },
     { anchor: 'middle', x, left: x - width / 2, top: y - gap - height + 2 },
   ].map((spot) => ({ ...spot, text, right: spot.left + width, bottom: spot.top + height }));
-  return spots.find((spot) => isInside(spot, size) && !taken.some((box) => overlap(box, spot)));
+  return spots.find((spot) => isInside(spot, size) && isClear(spot, taken));
 }
 
 /**
@@ -122,27 +130,33 @@ function placeName({ place, x, y }, taken, size) {
  * clear of the others and of the `reserved` boxes. The rest are `dots` until the user zooms in.
  */
 export function layOutPlaces(places, { centre, camera, size, reserved }) {
+  const spots = places
+    .map((place) => ({ place, ...project(offsetFrom(centre, place), camera, size) }))
+    .filter(({ x, y }) => x >= 0 && y >= 0 && x <= size.width && y <= size.height);
   const taken = [...reserved];
-  const [pins, dots] = [[], []];
+  const [pins, dots, names] = [[], [], []];
 
+  // A name that touched another pin's stem would read as that pin's.
   function giveName(pin, bestAvoided) {
-    pin.name = placeName(pin, [...taken, ...bestAvoided], size) ?? placeName(pin, taken, size);
-    if (pin.name) taken.push(pin.name);
+    const avoided = [...taken, ...pins.map(stemBox)];
+    pin.name = placeName(pin, [...avoided, ...bestAvoided], size) ?? placeName(pin, avoided, size);
+    if (pin.name) [taken, names].forEach((boxes) => boxes.push(pin.name));
   }
-  for (const place of places) {
-    const spot = { place, ...project(offsetFrom(centre, place), camera, size) };
-    if (spot.x < 0 || spot.y < 0 || spot.x > size.width || spot.y > size.height) continue;
+  const fits = (pin) =>
+    isInside(pinBox(pin), size) && isClear(pinBox(pin), taken) && isClear(stemBox(pin), names);
+
+  for (const [rank, spot] of spots.entries()) {
     const offsets = pins.length < MOST_NUDGED ? NUDGES : NUDGES.slice(0, Number(pins.length < MOST_PINS));
     const pin = offsets
-      .map(([dx, dy]) => ({ place, x: spot.x + dx, y: spot.y + dy, spot }))
-      .find((tried) => isInside(pinBox(tried), size) && !taken.some((box) => overlap(box, pinBox(tried))));
+      .map(([dx, dy]) => ({ place: spot.place, x: spot.x + dx, y: spot.y + dy, spot }))
+      .find(fits);
     if (pin) {
       pins.push(pin);
       taken.push(pinBox(pin));
-      if (pins.length <= NAMED_FIRST) giveName(pin, []);
+      if (pins.length <= NAMED_FIRST) giveName(pin, spots.slice(rank + 1, MOST_PINS).map(dotBox));
     } else dots.push(spot);
   }
-  const dotBoxes = dots.map((dot) => boxAround(dot, 4));
+  const dotBoxes = dots.map(dotBox);
   for (const pin of pins.slice(NAMED_FIRST)) giveName(pin, dotBoxes);
   return { pins, dots };
 }

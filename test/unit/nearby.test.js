@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { wallClock } from '../../src/utils/clock.js';
 import { applyFilters, NO_FILTERS, timedPasses } from '../../src/utils/filters.js';
 import { M_PER_DEGREE, metresBetween, offsetFrom } from '../../src/utils/geo.js';
@@ -56,6 +57,22 @@ test('in a crowd the best place keeps its spot, the next are moved aside, and th
     reserved: [],
   });
   expect([...all.pins, ...all.dots]).toHaveLength(11);
+});
+
+test('no name covers the spot that another pin points to', () => {
+  const degrees = fc.integer({ min: -30, max: 30 }).map((step) => step / 10_000);
+  const place = fc
+    .tuple(degrees, degrees)
+    .map(([up, across]) => aPlace({ lat: centre.lat + up, lon: centre.lon + 2 * across }));
+  fc.assert(
+    fc.property(fc.array(place, { minLength: 8 }), (places) => {
+      const { pins } = layOutPlaces(places, { centre, size, camera: cameraFor(1000, size), reserved: [] });
+      const covers = (box, { x, y }) => x > box.left && x < box.right && y > box.top && y < box.bottom;
+      expect(pins[0].name).toBeDefined();
+      expect(pins.filter(({ spot }) => pins.some(({ name }) => name && covers(name, spot)))).toEqual([]);
+    }),
+    { seed: 1 },
+  );
 });
 
 test('Walkable now keeps what is inside the ring and open on arrival', () => {
