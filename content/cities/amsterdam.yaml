@@ -161,6 +161,119 @@ places:
     safetyNote: Lanes are sorted by speed, and one Sunday session is for nude swimming.
     activityId: swimming
     difficulty: 1
+  - id: amsterdam-bimhuis
+    name: Bimhuis
+    categoryId: music
+    interestIds: [live-music, jazz]
+    lat: 52.3783
+    lon: 4.9130
+    address: Piet Heinkade 3
+    soloScore: 90
+    socialScore: 28
+    costLevel: 3
+    costNote: Concerts are ticketed, but the weekly workshop and jam are usually free.
+    durationMin: 130
+    bestTime: An evening concert, early enough to choose from the unreserved seats.
+    whyAlone: Behind the band is a wall of glass with trains sliding across the city, and the audience has come to listen and not to chat.
+    safetyNote: The footbridge is exposed to the wind off the IJ; the tram stops at its far end.
+  - id: amsterdam-ons-lieve-heer
+    name: Our Lord in the Attic
+    localName: Ons' Lieve Heer op Solder
+    categoryId: art
+    interestIds: [museums, house-museums, sacred-sites]
+    lat: 52.3751
+    lon: 4.8994
+    address: Oudezijds Voorburgwal 38
+    soloScore: 92
+    socialScore: 10
+    costLevel: 2
+    costNote: Admission includes the audio guide, without which the rooms say little.
+    durationMin: 70
+    hours: Mon-Sat 10:00-18:00; Sun 13:00-18:00
+    bestTime: Ten in the morning, while the district outside is asleep.
+    whyAlone: You climb through a merchant's house in single file with a voice in your ear, and come out in a whole pink church under the roof.
+    safetyNote: The stairs are almost ladders, and photographing the red-lit windows nearby causes real trouble.
+  - id: amsterdam-cafe-chris
+    name: Café Chris
+    categoryId: bars
+    interestIds: [local-bars, beer]
+    lat: 52.3745
+    lon: 4.8812
+    address: Bloemstraat 42
+    soloScore: 66
+    socialScore: 70
+    costLevel: 2
+    costNote: Draught beer and jenever go at ordinary Jordaan prices.
+    durationMin: 60
+    hours: Mon-Thu 15:00-01:00; Fri,Sat 15:00-02:00; Sun 15:00-21:00
+    bestTime: About five, when neighbours drop in on the way home.
+    whyAlone: The bar of this tiny brown café takes up half of it, and whoever is on the next stool will want to show you how the lavatory flushes from outside.
+    safetyNote: The canals on the way home have no railings, and cyclists often have no lights.
+  - id: amsterdam-laurierboom
+    name: Café de Laurierboom
+    categoryId: bars
+    interestIds: [local-bars, games]
+    lat: 52.3722
+    lon: 4.8810
+    address: Laurierstraat 76
+    soloScore: 65
+    socialScore: 82
+    costLevel: 1
+    costNote: The boards and clocks are lent for the price of a drink.
+    durationMin: 90
+    hours: Daily 15:00-01:00
+    bestTime: Early evening, when regulars are looking for an opponent.
+    whyAlone: It is the Jordaan's chess pub, where sitting down in front of a set is understood as an invitation.
+    safetyNote: Some of the regulars are very strong players, so keep any game friendly and stake nothing.
+  - id: amsterdam-hortus
+    name: Hortus Botanicus
+    categoryId: nature
+    interestIds: [parks, quiet-places]
+    lat: 52.3668
+    lon: 4.9080
+    address: Plantage Middenlaan 2a
+    soloScore: 89
+    socialScore: 14
+    costLevel: 2
+    costNote: The national museum card is not accepted here.
+    durationMin: 75
+    hours: Daily 10:00-17:00
+    bestTime: A cold, grey morning, for the warmth of the glasshouses.
+    whyAlone: It is small enough to see slowly, and butterflies settle only on people who stand still with nobody to hurry them.
+    safetyNote: The raised walkway in the tropical house drips and can be slick.
+  - id: amsterdam-noordermarkt
+    name: Noordermarkt
+    categoryId: markets
+    interestIds: [local-markets, flea-markets]
+    lat: 52.3795
+    lon: 4.8864
+    address: Noordermarkt, Jordaan
+    soloScore: 80
+    socialScore: 42
+    costLevel: 1
+    costNote: Cheese is offered to taste, and many stalls take only cards.
+    durationMin: 60
+    hours: Mon 09:00-13:00; Sat 09:00-16:00
+    bestTime: Saturday for the farmers, or Monday at nine for old clothes and fabric.
+    whyAlone: Rummaging goes better with no one waiting, and lunch is an oyster or a slice of apple pie eaten standing by the church.
+    safetyNote: Bicycles come fast along the Prinsengracht edge of the square.
+  - id: amsterdam-tuschinski
+    name: Tuschinski Theatre
+    localName: Koninklijk Theater Tuschinski
+    categoryId: music
+    interestIds: [cinema, architecture]
+    lat: 52.3665
+    lon: 4.8947
+    address: Reguliersbreestraat 26–34
+    soloScore: 90
+    socialScore: 12
+    costLevel: 2
+    costNote: An ordinary film ticket is the cheapest way to see the building.
+    durationMin: 140
+    hours: Daily 10:00-23:30
+    bestTime: Whatever is showing in the Grote Zaal; films keep their own language.
+    whyAlone: A single seat is nearly always left in the 1921 auditorium, and you can come early to stare at the ceiling.
+    safetyNote: Rembrandtplein next door turns loud and drunk late at weekends, so leave towards Muntplein.
 
 meetups:
   - id: amsterdam-friday-night-skate

@@ -156,6 +156,119 @@ places:
     bestTime: Late morning, when the courtyard has sun and spare tables.
     whyAlone: The shelves fill a former chapel, with a good run in English, and behind it is a walled garden for starting what you bought.
     safetyNote: In the garden, never leave a phone on the table where a leaflet could be laid over it.
+  - id: barcelona-quimet
+    name: Quimet & Quimet
+    categoryId: food
+    interestIds: [counter-dining, local-classics, wine]
+    lat: 41.3740
+    lon: 2.1656
+    address: Carrer del Poeta Cabanyes 25
+    soloScore: 80
+    socialScore: 66
+    costLevel: 2
+    costNote: Each montadito is cheap, but the fine tinned seafood adds up quickly.
+    durationMin: 45
+    hours: Mon-Fri 12:00-16:00, 19:00-22:30
+    bestTime: Noon sharp; it closes for weekends and August.
+    whyAlone: There are no chairs, only an elbow of counter from which you order one mouthful at a time by pointing at your neighbour's.
+    safetyNote: Hold your bag between your feet, because the room is too tight to watch it.
+  - id: barcelona-boadas
+    name: Boadas
+    categoryId: bars
+    interestIds: [cocktails]
+    lat: 41.3847
+    lon: 2.1704
+    address: Carrer dels Tallers 1
+    soloScore: 85
+    socialScore: 50
+    costLevel: 3
+    costNote: The drinks are small, strong and dearer than a vermouth elsewhere.
+    durationMin: 45
+    hours: Mon-Sat 17:00-01:00
+    bestTime: Before eight, while a stool is still free.
+    whyAlone: The triangular room from 1933 is nearly all bar, and watching a martini thrown from tin to tin is occupation enough.
+    safetyNote: You step straight out onto the top of La Rambla, so put your phone away first.
+  - id: barcelona-sant-pau
+    name: Sant Pau Art Nouveau Site
+    localName: Recinte Modernista de Sant Pau
+    categoryId: history
+    interestIds: [architecture, museums]
+    lat: 41.4116
+    lon: 2.1744
+    address: Carrer de Sant Antoni Maria Claret 167
+    soloScore: 89
+    socialScore: 12
+    costLevel: 2
+    costNote: It costs much less than the Gaudí houses and seldom sells out.
+    durationMin: 100
+    hours: Mon-Sat 10:00-16:30; Sun 10:00-14:30
+    bestTime: Opening time, when the tiled domes catch the low sun; summer hours run later.
+    whyAlone: The old hospital's pavilions stand in a garden laid out for convalescents, and you wander it with no timed route or crowd behind you.
+    safetyNote: The metro one stop down at Sagrada Família is a favourite with pickpockets.
+  - id: barcelona-bar-marsella
+    name: Bar Marsella
+    categoryId: bars
+    interestIds: [local-bars, local-spirits]
+    lat: 41.3783
+    lon: 2.1711
+    address: Carrer de Sant Pau 65
+    soloScore: 50
+    socialScore: 76
+    costLevel: 2
+    costNote: One absinthe, with its sugar and water, lasts most people an hour.
+    durationMin: 75
+    bestTime: Soon after it opens in the evening, before the tables are gone.
+    whyAlone: Nobody knows what to do with the fork and the sugar cube, and asking the next marble table is how most conversations here begin.
+    safetyNote: The side streets of this corner of the Raval see muggings late; leave by the Rambla del Raval and take a taxi.
+  - id: barcelona-laberint
+    name: Parc del Laberint d'Horta
+    categoryId: nature
+    interestIds: [parks, quiet-places]
+    lat: 41.4402
+    lon: 2.1457
+    address: Passeig dels Castanyers 1
+    soloScore: 88
+    socialScore: 10
+    costLevel: 1
+    costNote: Entry is small change, and waived on some days of the week.
+    durationMin: 75
+    hours: Daily 10:00-18:00
+    bestTime: A weekday morning; the maze itself shuts at times for replanting.
+    whyAlone: Visitor numbers are capped, so the canals and little temples of the city's oldest garden stay quiet enough to hear the water.
+    safetyNote: The walk from Mundet metro crosses a campus that is empty at weekends.
+  - id: barcelona-picornell
+    name: Piscines Bernat Picornell
+    categoryId: baths
+    interestIds: [drop-in-sport, swimming]
+    lat: 41.3661
+    lon: 2.1509
+    address: Avinguda de l'Estadi 30
+    soloScore: 89
+    socialScore: 16
+    costLevel: 2
+    costNote: A day ticket includes the sauna, and you must bring or buy a cap.
+    durationMin: 90
+    hours: Mon-Fri 07:00-22:00; Sat 07:00-21:00; Sun 07:30-16:00
+    bestTime: A sunny late morning, in the heated outdoor pool.
+    whyAlone: You can have a fifty-metre lane of the 1992 Olympic pool, under the empty grandstand, with nobody waiting for you to finish.
+    safetyNote: Montjuïc's roads and stairways are deserted after dark, so come down by bus.
+    activityId: swimming
+    difficulty: 2
+  - id: barcelona-harlem
+    name: Harlem Jazz Club
+    categoryId: music
+    interestIds: [live-music, jazz, dancing]
+    lat: 41.3807
+    lon: 2.1787
+    address: Carrer de la Comtessa de Sobradiel 8
+    soloScore: 72
+    socialScore: 56
+    costLevel: 2
+    costNote: The door charge is modest and often includes a drink.
+    durationMin: 120
+    bestTime: A blues or swing night; bands seldom start before ten.
+    whyAlone: The room is so small that you are either on a stool by the band or in the middle of the dancing, and both suit one.
+    safetyNote: Head for Via Laietana afterwards instead of cutting through the Gothic Quarter's alleys.
 
 meetups:
   - id: barcelona-sardanes

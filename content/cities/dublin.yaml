@@ -164,3 +164,115 @@ places:
     bestTime: The show around 18:00, with supper in the café bar first.
     whyAlone: A former Quaker meeting house round a glass-roofed yard, it is the one spot in Temple Bar where an evening alone with a glass of wine is the norm.
     safetyNote: Turn towards Dame Street when you leave, away from the late-night crowds on the cobbles.
+  - id: dublin-chester-beatty
+    name: Chester Beatty
+    categoryId: art
+    interestIds: [museums, libraries]
+    lat: 53.3421
+    lon: -6.2673
+    address: Dublin Castle
+    soloScore: 94
+    socialScore: 12
+    costLevel: 1
+    costNote: There is only a donation box.
+    durationMin: 90
+    bestTime: A weekday morning; check first, as state events at the Castle can close it.
+    whyAlone: The manuscripts lie in dim cases made for one pair of eyes at a time, and there is a roof garden for sitting afterwards.
+    safetyNote: When the Castle's main gate is shut, the way in is by quiet Ship Street.
+  - id: dublin-kilmainham
+    name: Kilmainham Gaol
+    categoryId: history
+    interestIds: [guided-walks, memorials]
+    lat: 53.3419
+    lon: -6.3098
+    address: Inchicore Road, Kilmainham
+    soloScore: 80
+    socialScore: 38
+    costLevel: 1
+    costNote: Tickets are cheap but must be booked online.
+    durationMin: 100
+    hours: Daily 09:30-17:15
+    bestTime: Look for returns on the morning itself if it is sold out.
+    whyAlone: Everyone goes round with a guide, and the odd ticket left on a full day is no use to a couple.
+    safetyNote: The cell corridors are unheated and the limestone steps are hollowed with wear.
+  - id: dublin-kavanaghs
+    name: John Kavanagh, The Gravediggers
+    localName: John Kavanagh
+    categoryId: bars
+    interestIds: [local-bars, beer, local-classics]
+    lat: 53.3697
+    lon: -6.2721
+    address: 1 Prospect Square, Glasnevin
+    soloScore: 63
+    socialScore: 79
+    costLevel: 1
+    costNote: A pint costs noticeably less than in the centre.
+    durationMin: 75
+    hours: Mon-Sat 11:00-23:30; Sun 12:30-23:00
+    bestTime: Mid-afternoon, after the cemetery next door and while the coddle lasts.
+    whyAlone: The old bar has no television, music or singing, which leaves the people on its benches nothing to do but talk to you.
+    safetyNote: The square is tucked behind unlit lanes; walk out by Prospect Avenue for the buses.
+  - id: dublin-international-bar
+    name: The International Bar
+    categoryId: music
+    interestIds: [local-bars, comedy]
+    lat: 53.3431
+    lon: -6.2617
+    address: 23 Wicklow Street
+    soloScore: 56
+    socialScore: 74
+    costLevel: 2
+    costNote: The comedy upstairs has its own door charge, and the bar below has none.
+    durationMin: 120
+    hours: Mon-Sat 11:00-23:30; Sun 12:30-23:00
+    bestTime: An evening show, joining the line on the stairs half an hour ahead.
+    whyAlone: The room upstairs is so cramped that the compère gets everyone's name and country, and at the interval strangers pick up where he left off.
+    safetyNote: One narrow staircase serves the whole audience, so take your time with a full glass.
+  - id: dublin-botanic-gardens
+    name: National Botanic Gardens
+    categoryId: nature
+    interestIds: [parks, architecture]
+    lat: 53.3725
+    lon: -6.2718
+    address: Botanic Road, Glasnevin
+    soloScore: 88
+    socialScore: 14
+    costLevel: 1
+    costNote: The gardens and all the glasshouses are free.
+    durationMin: 90
+    hours: Daily 10:00-16:30
+    bestTime: A showery morning, moving between the glasshouses; summer closing is later.
+    whyAlone: The curved Victorian glasshouses are warm, dripping and nearly empty on weekdays, with a gate beyond them into Glasnevin Cemetery.
+    safetyNote: The paths beside the Tolka flood after heavy rain.
+  - id: dublin-hodges-figgis
+    name: Hodges Figgis
+    categoryId: coffee
+    interestIds: [bookshops]
+    lat: 53.3424
+    lon: -6.2582
+    address: 56–58 Dawson Street
+    soloScore: 92
+    socialScore: 20
+    costLevel: 1
+    costNote: The bargain tables are worth a look before you pay the cover price.
+    durationMin: 50
+    hours: Mon-Fri 09:00-19:00; Sat 09:00-18:00; Sun 12:00-18:00
+    bestTime: Late afternoon, to choose something to take to a pub.
+    whyAlone: The Irish shelves alone can absorb an hour, in a shop old enough to be mentioned in Ulysses.
+    safetyNote: Trams run almost silently past the door, so look before you step off the kerb.
+  - id: dublin-fumbally
+    name: The Fumbally
+    categoryId: food
+    interestIds: [shared-tables, cafes, plant-based]
+    lat: 53.3372
+    lon: -6.2731
+    address: Fumbally Lane
+    soloScore: 81
+    socialScore: 48
+    costLevel: 2
+    costNote: Eggs or a falafel plate cost about what any Dublin lunch does.
+    durationMin: 50
+    hours: Tue-Sat 09:00-15:00
+    bestTime: Before half past twelve, when the nearby offices arrive.
+    whyAlone: You order at the counter and take any mismatched chair at the big tables, among people sketching or typing on their own.
+    safetyNote: Clanbrassil Street outside is a fast dual carriageway, so cross at the lights.

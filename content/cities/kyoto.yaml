@@ -173,3 +173,124 @@ places:
     safetyNote: Say in advance if you avoid fish, because bonito stock goes into most of the recipes.
     activityId: cooking
     difficulty: 1
+  - id: kyoto-sanjusangendo
+    name: Sanjusangen-do
+    localName: 三十三間堂
+    categoryId: history
+    interestIds: [architecture, sacred-sites]
+    lat: 34.9879
+    lon: 135.7717
+    address: 657 Sanjusangendo Mawari-cho, Higashiyama-ku
+    soloScore: 93
+    socialScore: 8
+    costLevel: 1
+    costNote: One small ticket covers the hall and its garden.
+    durationMin: 50
+    hours: Daily 09:00-16:00
+    bestTime: At opening, before the school parties; summer hours are a little longer.
+    whyAlone: Photography is forbidden, so you pad in your socks past a thousand gilded figures with nothing to do but look for the face said to resemble someone you miss.
+    safetyNote: The bare floor is bitterly cold in winter, so wear thick socks.
+  - id: kyoto-manga-museum
+    name: Kyoto International Manga Museum
+    localName: 京都国際マンガミュージアム
+    categoryId: coffee
+    interestIds: [libraries, museums]
+    lat: 35.0119
+    lon: 135.7594
+    address: Karasuma-Oike, Nakagyo-ku
+    soloScore: 95
+    socialScore: 12
+    costLevel: 2
+    costNote: The ticket lets you leave for lunch and come back.
+    durationMin: 120
+    hours: Mon,Thu-Sun 10:00-17:00
+    bestTime: A fine afternoon, when you may carry books out to the lawn.
+    whyAlone: Hundreds of people sit apart in the corridors of an old primary school, each deep in a series, and a section near the door is in translation.
+    safetyNote: The creaking wooden stairs have readers sitting on them, so watch your feet.
+  - id: kyoto-honen-in
+    name: Honen-in
+    localName: 法然院
+    categoryId: baths
+    interestIds: [quiet-places, sacred-sites, parks]
+    lat: 35.0240
+    lon: 135.7974
+    address: 30 Shishigatani Goshonodan-cho, Sakyo-ku
+    soloScore: 95
+    socialScore: 6
+    costLevel: 1
+    costNote: The grounds are free; the hall opens, for a fee, only briefly in spring and autumn.
+    durationMin: 30
+    hours: Daily 06:00-16:00
+    bestTime: Seven in the morning after rain, before the Philosopher's Path wakes.
+    whyAlone: You pass a mossy thatched gate and two raked banks of sand into a wood where even a whisper feels too loud.
+    safetyNote: The worn stone steps are greasy when wet, and boar come down this hillside at dusk.
+  - id: kyoto-fushimi-inari
+    name: Fushimi Inari Taisha
+    localName: 伏見稲荷大社
+    categoryId: sport
+    interestIds: [hiking, sacred-sites]
+    lat: 34.9671
+    lon: 135.7727
+    address: 68 Fukakusa Yabunouchi-cho, Fushimi-ku
+    soloScore: 85
+    socialScore: 22
+    costLevel: 1
+    costNote: There is no charge, though drinks get dearer with every stage of the climb.
+    durationMin: 150
+    hours: Daily 00:00-24:00
+    bestTime: Dawn, going on past the Yotsutsuji viewpoint where most people turn back.
+    whyAlone: The stairs under the vermilion gates sort everyone by pace anyway, and the loop round the summit is often empty.
+    safetyNote: The upper paths are poorly lit at night and have warnings about boar and monkeys.
+    activityId: hiking
+    difficulty: 1
+  - id: kyoto-ippodo
+    name: Ippodo Tea
+    localName: 一保堂茶舗
+    categoryId: coffee
+    interestIds: [cafes, tea]
+    lat: 35.0144
+    lon: 135.7674
+    address: Teramachi-dori, north of Nijo, Nakagyo-ku
+    soloScore: 90
+    socialScore: 34
+    costLevel: 2
+    costNote: A pot comes with a sweet and is good for several infusions.
+    durationMin: 45
+    hours: Daily 10:00-17:00
+    bestTime: Mid-morning, ahead of the waiting list for the tea room.
+    whyAlone: The staff show you once how to time and pour your own gyokuro, then leave you with the clock and the kettle.
+    safetyNote: Thick matcha and gyokuro are very strong on an empty stomach.
+  - id: kyoto-jittoku
+    name: Jittoku
+    localName: 拾得
+    categoryId: music
+    interestIds: [live-music, local-bars]
+    lat: 35.0195
+    lon: 135.7486
+    address: Omiya-dori, south of Shimodachiuri, Kamigyo-ku
+    soloScore: 78
+    socialScore: 52
+    costLevel: 2
+    costNote: The door charge depends on the band, and the set meals are cheap.
+    durationMin: 150
+    hours: Daily 17:30-22:30
+    bestTime: Come by half past six to eat, as the music ends around nine.
+    whyAlone: Bands have played this sake storehouse since the early 1970s, to listeners who share barrel tables and a strip of tatami.
+    safetyNote: It is in dark residential lanes north of Nijo Castle, so note the way back to the Horikawa buses.
+  - id: kyoto-pig-and-whistle
+    name: Pig & Whistle
+    localName: ピッグ&ホイッスル
+    categoryId: bars
+    interestIds: [local-bars, beer, games]
+    lat: 35.0093
+    lon: 135.7727
+    address: By Sanjo Keihan station, Higashiyama-ku
+    soloScore: 58
+    socialScore: 76
+    costLevel: 2
+    costNote: You pay at the bar for each drink, with no seating charge.
+    durationMin: 90
+    hours: Daily 17:00-24:00
+    bestTime: A Friday or Saturday after nine.
+    whyAlone: Foreign residents and locals who want to use their English have met round the dartboards of this upstairs pub since the 1980s.
+    safetyNote: The last trains from Sanjo leave at about midnight.

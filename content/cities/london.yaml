@@ -167,6 +167,118 @@ places:
     bestTime: A misty weekday morning; it stays open an hour longer from March to October.
     whyAlone: Beyond Marx's tomb the visitors thin out, and the ivy-choked Egyptian Avenue on the west side has more effect when nobody is chatting.
     safetyNote: Stay on the paths, because old vaults and leaning monuments are hidden in the undergrowth.
+  - id: london-pellicci
+    name: E. Pellicci
+    categoryId: food
+    interestIds: [shared-tables, local-classics]
+    lat: 51.5265
+    lon: -0.0634
+    address: 332 Bethnal Green Road
+    soloScore: 68
+    socialScore: 88
+    costLevel: 1
+    costNote: A full breakfast is enough for the day; take cash to be sure.
+    durationMin: 50
+    hours: Mon-Sat 08:00-15:30
+    bestTime: Mid-morning on a weekday, when the pavement queue is shortest.
+    whyAlone: The family puts you at a table that is already half full, asks where you are from and then tells the whole panelled room.
+    safetyNote: The tables are so close that a big rucksack has nowhere to go but your lap.
+  - id: london-wellcome
+    name: Wellcome Collection
+    categoryId: art
+    interestIds: [museums, libraries, science]
+    lat: 51.5259
+    lon: -0.1339
+    address: 183 Euston Road
+    soloScore: 94
+    socialScore: 22
+    costLevel: 1
+    costNote: The exhibitions and the Reading Room ask for no ticket.
+    durationMin: 120
+    hours: Tue,Wed,Fri-Sun 10:00-18:00; Thu 10:00-20:00
+    bestTime: A wet Thursday, when it stays open into the evening.
+    whyAlone: Upstairs from the shows on medicine and the body is a room where you can take any book down and read it lying on the cushioned staircase.
+    safetyNote: Phones get snatched by passing cyclists on Euston Road, so check your route before you step outside.
+  - id: london-castle
+    name: The Castle Climbing Centre
+    categoryId: sport
+    interestIds: [drop-in-sport, climbing]
+    lat: 51.5653
+    lon: -0.0925
+    address: Green Lanes, Stoke Newington
+    soloScore: 76
+    socialScore: 62
+    costLevel: 2
+    costNote: Day entry has no time limit, and shoe hire is extra.
+    durationMin: 120
+    hours: Mon-Fri 12:00-22:00; Sat,Sun 09:00-19:00
+    bestTime: Weekday afternoons for space, or after work for people to puzzle over a problem with.
+    whyAlone: The boulders spread over several floors of a turreted Victorian pumping station, so you need no rope partner to fill an evening.
+    safetyNote: You must pass the desk's safety questions to climb unsupervised; novices should book an induction.
+    activityId: climbing
+    difficulty: 2
+  - id: london-southampton-arms
+    name: The Southampton Arms
+    categoryId: bars
+    interestIds: [local-bars, beer]
+    lat: 51.5563
+    lon: -0.1462
+    address: 139 Highgate Road
+    soloScore: 74
+    socialScore: 64
+    costLevel: 2
+    costNote: A half of cask ale and a slice of pork pie make a cheap supper.
+    durationMin: 75
+    hours: Daily 12:00-23:00
+    bestTime: Dusk, coming down off Hampstead Heath, with luck on a piano night.
+    whyAlone: It is one narrow room with a fire, a record player and benches, and other people's dogs make most of the introductions.
+    safetyNote: Leave by the lit main road to Gospel Oak or Kentish Town, since the Heath has no lamps.
+  - id: london-cafe-oto
+    name: Cafe OTO
+    categoryId: music
+    interestIds: [live-music, jazz]
+    lat: 51.5469
+    lon: -0.0747
+    address: 18–22 Ashwin Street, Dalston
+    soloScore: 89
+    socialScore: 38
+    costLevel: 2
+    costNote: Advance tickets are a little cheaper than the door.
+    durationMin: 150
+    bestTime: Arrive as the doors open, because the chairs are unreserved and run out.
+    whyAlone: Few friends will come to two hours of improvised music, so much of this audience arrives singly and listens in complete silence.
+    safetyNote: Sets swing from a whisper to painfully loud, so carry earplugs.
+  - id: london-globe
+    name: Shakespeare's Globe
+    categoryId: music
+    interestIds: [theatre, architecture]
+    lat: 51.5081
+    lon: -0.0972
+    address: 21 New Globe Walk, Bankside
+    soloScore: 85
+    socialScore: 40
+    costLevel: 1
+    costNote: Standing in the yard is about the cheapest theatre ticket in town.
+    durationMin: 180
+    bestTime: A summer evening; from late autumn to spring only the candlelit indoor playhouse runs.
+    whyAlone: One groundling can slip through the yard to lean on the stage itself, where a pair would never find room.
+    safetyNote: You may not sit down or open an umbrella in the yard, and people do faint at hot matinées.
+  - id: london-primrose-hill
+    name: Primrose Hill
+    categoryId: nature
+    interestIds: [viewpoints, parks]
+    lat: 51.5396
+    lon: -0.1608
+    address: Primrose Hill Road
+    soloScore: 82
+    socialScore: 24
+    costLevel: 1
+    costNote: The skyline that the towers charge for is free from here.
+    durationMin: 45
+    hours: Daily 06:00-22:00
+    bestTime: The half hour after sunset, as the City's lights come on.
+    whyAlone: Everyone on the summit faces the same way, so nobody can tell who came with whom.
+    safetyNote: The slopes are dim beyond the lamp-lit paths; take the eastern one down towards Chalk Farm station.
 
 meetups:
   - id: london-bushy-parkrun

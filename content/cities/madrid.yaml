@@ -154,6 +154,120 @@ places:
     bestTime: Sunday after the Rastro, when the aisles turn into one big bar.
     whyAlone: Neighbours carry beer and plates from different stalls to the same few ledges, and making room for each other starts the talk.
     safetyNote: Wear your bag in front if you come through the Rastro crowds.
+  - id: madrid-reina-sofia
+    name: Museo Reina Sofía
+    categoryId: art
+    interestIds: [galleries, contemporary-art]
+    lat: 40.4080
+    lon: -3.6945
+    address: Calle de Santa Isabel 52
+    soloScore: 90
+    socialScore: 14
+    costLevel: 2
+    costNote: The last two hours of most evenings are free, with a queue to match.
+    durationMin: 150
+    hours: Mon,Wed-Sat 10:00-21:00; Sun 10:00-14:30
+    bestTime: Two in the afternoon, when Madrid is at lunch.
+    whyAlone: On your own you can edge to the front of Guernica and stay through three tour groups, then recover in the old hospital's cloister.
+    safetyNote: Atocha's forecourt and underpasses attract bag thieves.
+  - id: madrid-san-gines
+    name: Chocolatería San Ginés
+    categoryId: coffee
+    interestIds: [cafes, bakeries, historic-cafes]
+    lat: 40.4168
+    lon: -3.7069
+    address: Pasadizo de San Ginés 5
+    soloScore: 80
+    socialScore: 30
+    costLevel: 1
+    costNote: Pay at the till first and hand the slip to a waiter.
+    durationMin: 30
+    hours: Daily 08:00-23:30
+    bestTime: Early on a weekday, or very late at the weekend, when it stays open.
+    whyAlone: The standard order of a cup and six churros is a portion for one, served at green-panelled tables that turn over in minutes.
+    safetyNote: The passage fills with people leaving the nightclub next door in the small hours.
+  - id: madrid-retiro
+    name: El Retiro Park
+    localName: Parque del Retiro
+    categoryId: nature
+    interestIds: [parks, quiet-places]
+    lat: 40.4153
+    lon: -3.6845
+    address: Plaza de la Independencia 7
+    soloScore: 86
+    socialScore: 24
+    costLevel: 1
+    costNote: Only the rowing boats and the terrace cafés cost anything.
+    durationMin: 90
+    hours: Daily 06:00-22:00
+    bestTime: The evening stroll, entering past the bookstalls of the Cuesta de Moyano.
+    whyAlone: Madrileños come here by themselves to run, skate and read, and the steps of the lakeside monument seat hundreds facing the sunset.
+    safetyNote: The gates are shut at short notice in high wind, because the old trees drop branches.
+  - id: madrid-rastro
+    name: El Rastro
+    categoryId: markets
+    interestIds: [local-markets, flea-markets]
+    lat: 40.4087
+    lon: -3.7073
+    address: Calle de la Ribera de Curtidores
+    soloScore: 78
+    socialScore: 44
+    costLevel: 1
+    costNote: Haggle gently in the side streets, where the real junk is, and carry small notes.
+    durationMin: 120
+    hours: Sun 09:00-15:00
+    bestTime: Nine o'clock, ending with a sardine or a toast at a standing bar.
+    whyAlone: By eleven the hill is too packed for two people to stay together, so you might as well start without anyone to lose.
+    safetyNote: This is Madrid's best-known hunting ground for pickpockets; bring nothing in a back pocket.
+  - id: madrid-casa-labra
+    name: Casa Labra
+    categoryId: food
+    interestIds: [counter-dining, local-classics]
+    lat: 40.4172
+    lon: -3.7046
+    address: Calle de Tetuán 12
+    soloScore: 84
+    socialScore: 46
+    costLevel: 1
+    costNote: Cod and croquettes are sold by the piece at one counter and drinks at the other.
+    durationMin: 25
+    hours: Daily 11:30-15:30, 18:30-22:30
+    bestTime: Just as it reopens in the evening, when the batter is freshest.
+    whyAlone: Everyone eats on their feet from a saucer, as shoppers off the Puerta del Sol have since 1860, and one piece is a normal order.
+    safetyNote: Don't set a phone down on the high tables in the street.
+  - id: madrid-via-lactea
+    name: La Vía Láctea
+    categoryId: bars
+    interestIds: [local-bars, games]
+    lat: 40.4268
+    lon: -3.7028
+    address: Calle de Velarde 18
+    soloScore: 50
+    socialScore: 72
+    costLevel: 2
+    costNote: Entry is free early on, and later includes a drink.
+    durationMin: 90
+    hours: Daily 20:00-03:00
+    bestTime: Before eleven, while you can still hear and reach the pool table.
+    whyAlone: Waiting for a turn at pool is the way into this poster-lined survivor of the Movida, where the winner needs someone to play.
+    safetyNote: Turn down cans and anything else sold on Plaza del Dos de Mayo, where street drinking is fined.
+  - id: madrid-debod
+    name: Temple of Debod
+    localName: Templo de Debod
+    categoryId: history
+    interestIds: [viewpoints, ruins]
+    lat: 40.4240
+    lon: -3.7178
+    address: Calle de Ferraz 1
+    soloScore: 83
+    socialScore: 26
+    costLevel: 1
+    costNote: The terrace is free, and so is the small interior if you reserve.
+    durationMin: 45
+    hours: Tue-Sun 10:00-19:30
+    bestTime: Sunset, from the railing behind the temple; the park stays open after it shuts.
+    whyAlone: The chambers of this Egyptian temple admit a handful of people at once, and a single free slot is the easiest kind to find.
+    safetyNote: Don't wander down into the Parque del Oeste once the sunset crowd has left.
 
 meetups:
   - id: madrid-bicicritica

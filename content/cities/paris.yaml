@@ -158,6 +158,119 @@ places:
     bestTime: Ten sharp on a weekday, before every lamp is taken.
     whyAlone: Anyone may take an armchair under the great glass oval and help themselves from thousands of comics, which need little French.
     safetyNote: Security turns away suitcases, so leave luggage at your lodging.
+  - id: paris-enfants-rouges
+    name: Marché des Enfants Rouges
+    categoryId: markets
+    interestIds: [local-markets, counter-dining]
+    lat: 48.8629
+    lon: 2.3620
+    address: 39 rue de Bretagne
+    soloScore: 82
+    socialScore: 50
+    costLevel: 2
+    costNote: The couscous and bento stalls are modest, while the wine counter charges restaurant prices.
+    durationMin: 60
+    hours: Tue-Sat 08:30-20:30; Sun 08:30-17:00
+    bestTime: Just before noon on a weekday, ahead of the Marais lunch crowd.
+    whyAlone: Groups circle this small covered market hunting for a table while single stools keep coming free at the stalls.
+    safetyNote: The aisles jam at lunch, which suits pickpockets, so wear your bag in front.
+  - id: paris-gustave-moreau
+    name: Musée Gustave Moreau
+    categoryId: art
+    interestIds: [museums, house-museums]
+    lat: 48.8779
+    lon: 2.3344
+    address: 14 rue Catherine-de-La-Rochefoucauld
+    soloScore: 94
+    socialScore: 10
+    costLevel: 1
+    costNote: It is among the cheapest national museums, and the museum pass covers it.
+    durationMin: 75
+    hours: Mon,Wed-Sun 10:00-18:00
+    bestTime: A weekday morning, when you can have the spiral staircase to yourself.
+    whyAlone: Thousands of drawings hang in hinged panels under the studio windows, with a stool for one person to sit and turn them.
+    safetyNote: There is no lift, and the iron stair to the top studio is tight and steep.
+  - id: paris-shakespeare
+    name: Shakespeare and Company
+    categoryId: coffee
+    interestIds: [bookshops, libraries]
+    lat: 48.8526
+    lon: 2.3471
+    address: 37 rue de la Bûcherie
+    soloScore: 86
+    socialScore: 36
+    costLevel: 1
+    costNote: The books in the upstairs library are there to be read and are not for sale.
+    durationMin: 60
+    hours: Mon-Sat 10:00-20:00; Sun 12:00-19:00
+    bestTime: The last hour of a weekday, when the line at the door has gone.
+    whyAlone: Cameras are banned inside, so the reading room facing Notre-Dame belongs to whoever really wants to sit with a book.
+    safetyNote: Large bags are refused, and thieves work the queue on the quay.
+  - id: paris-buttes-chaumont
+    name: Parc des Buttes-Chaumont
+    categoryId: nature
+    interestIds: [parks, viewpoints]
+    lat: 48.8800
+    lon: 2.3830
+    address: 1 rue Botzaris
+    soloScore: 84
+    socialScore: 26
+    costLevel: 1
+    costNote: A picnic from the shops of Belleville is the only outlay.
+    durationMin: 90
+    hours: Daily 07:00-20:00
+    bestTime: Late afternoon on the high lawns that face Sacré-Cœur; it closes later in summer.
+    whyAlone: The old quarry's banks are so steep that everyone sits in rows as if at a theatre, many of them with only a novel.
+    safetyNote: Parts of the cliffs and the island are fenced off against rockfalls, and the barriers mean it.
+  - id: paris-aux-folies
+    name: Aux Folies
+    categoryId: bars
+    interestIds: [local-bars, beer]
+    lat: 48.8724
+    lon: 2.3779
+    address: 8 rue de Belleville
+    soloScore: 56
+    socialScore: 74
+    costLevel: 1
+    costNote: Beer and mint tea cost well under what they do in the centre.
+    durationMin: 75
+    hours: Daily 07:00-02:00
+    bestTime: About seven, as the terrace fills for the apéro.
+    whyAlone: The terrace chairs are packed in rows with no gap between parties, so borrowing one tends to draw you into the neighbours' evening.
+    safetyNote: Don't leave a phone on the outer tables, which passers-by brush against.
+  - id: paris-harrys
+    name: Harry's New York Bar
+    categoryId: bars
+    interestIds: [cocktails, live-music]
+    lat: 48.8692
+    lon: 2.3322
+    address: 5 rue Daunou
+    soloScore: 79
+    socialScore: 62
+    costLevel: 3
+    costNote: Cocktails are priced for the Opéra district, and a hot dog is the only ballast.
+    durationMin: 60
+    hours: Mon-Sat 12:00-01:00
+    bestTime: Early evening for the mahogany bar, or late for the pianist downstairs.
+    whyAlone: White-coated barmen have been looking after lone foreigners here since 1911, and the ground floor has no music to talk over.
+    safetyNote: The classics are nearly all spirit, so count them before the last metro from Opéra.
+  - id: paris-mosquee-tea
+    name: Tea room of the Grande Mosquée
+    localName: Grande Mosquée de Paris
+    categoryId: coffee
+    interestIds: [cafes, tea, architecture]
+    lat: 48.8416
+    lon: 2.3559
+    address: 39 rue Geoffroy-Saint-Hilaire
+    soloScore: 83
+    socialScore: 28
+    costLevel: 1
+    costNote: Buy a pastry at the counter, then pay the waiter for tea by the glass.
+    durationMin: 45
+    hours: Daily 09:00-23:00
+    bestTime: A weekday morning, after the Jardin des Plantes across the road.
+    whyAlone: You sit wherever there is a brass tray free in the tiled courtyard and the tea comes round unasked, with sparrows for company.
+    safetyNote: The mosque proper has a separate door and expects covered shoulders and knees.
 
 meetups:
   - id: paris-rollers-coquillages

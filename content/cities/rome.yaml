@@ -157,3 +157,115 @@ places:
     bestTime: A Roma or Lazio home match, seated early enough for the anthem.
     whyAlone: Odd single seats remain between season-ticket holders after pairs have sold out, and a Roma goal gets you hugged by whoever owns the next one.
     safetyNote: Wear no club colours on derby day, when rival groups clash around Ponte Milvio and Ponte Duca d'Aosta.
+  - id: rome-sant-eustachio
+    name: Sant'Eustachio il Caffè
+    categoryId: coffee
+    interestIds: [cafes, historic-cafes]
+    lat: 41.8982
+    lon: 12.4754
+    address: Piazza di Sant'Eustachio 82
+    soloScore: 88
+    socialScore: 30
+    costLevel: 1
+    costNote: Pay at the till and drink standing, since the tables outside cost a good deal more.
+    durationMin: 15
+    hours: Daily 07:30-24:00
+    bestTime: Before nine, with the Senate's staff instead of the Pantheon's crowds.
+    whyAlone: Coffee here is a three-minute ritual for one, whipped up behind a screen and sugared unless you say otherwise.
+    safetyNote: Keep a hand on your wallet in the crush between the till and the bar.
+  - id: rome-palazzo-massimo
+    name: Palazzo Massimo alle Terme
+    categoryId: art
+    interestIds: [museums, ruins]
+    lat: 41.9013
+    lon: 12.4983
+    address: Largo di Villa Peretti 2
+    soloScore: 93
+    socialScore: 10
+    costLevel: 2
+    costNote: The same ticket admits you to the National Roman Museum's other sites.
+    durationMin: 120
+    hours: Tue-Sun 09:30-19:00
+    bestTime: Late afternoon, starting on the top floor.
+    whyAlone: You can often sit quite alone inside Livia's painted garden room, a few hundred metres from the busiest station in Italy.
+    safetyNote: The pavements around Termini are the city's worst for pickpockets and get rougher after dark.
+  - id: rome-san-clemente
+    name: Basilica di San Clemente
+    categoryId: history
+    interestIds: [architecture, sacred-sites, ruins]
+    lat: 41.8893
+    lon: 12.4976
+    address: Via Labicana 95
+    soloScore: 90
+    socialScore: 12
+    costLevel: 2
+    costNote: The church is free, and the excavations take a timed ticket bought online.
+    durationMin: 60
+    hours: Mon-Sat 09:00-12:30, 14:00-18:00; Sun 12:00-18:00
+    bestTime: The first slot of the day, before guided parties block the passages.
+    whyAlone: The Roman alleys two churches down are one person wide, and you need silence to follow the sound of the buried stream.
+    safetyNote: The lowest level is damp, dim and uneven, with no quick way out.
+  - id: rome-il-goccetto
+    name: Il Goccetto
+    categoryId: bars
+    interestIds: [local-bars, wine]
+    lat: 41.8974
+    lon: 12.4676
+    address: Via dei Banchi Vecchi 14
+    soloScore: 59
+    socialScore: 76
+    costLevel: 2
+    costNote: Dozens of wines are chalked up by the glass, so you need never buy a bottle.
+    durationMin: 75
+    hours: Mon 17:00-24:00; Tue-Sat 12:00-24:00
+    bestTime: From seven, when the crowd spreads out of the door.
+    whyAlone: There are so few tables that most people drink on the step among the parked scooters, where one group runs into the next.
+    safetyNote: Taxis squeeze down this lane right behind the drinkers' heels.
+  - id: rome-giardino-aranci
+    name: Giardino degli Aranci
+    categoryId: nature
+    interestIds: [viewpoints, parks]
+    lat: 41.8851
+    lon: 12.4805
+    address: Piazza Pietro d'Illiria
+    soloScore: 85
+    socialScore: 18
+    costLevel: 1
+    costNote: The garden and Santa Sabina next door both cost nothing.
+    durationMin: 40
+    hours: Daily 07:00-18:00
+    bestTime: Early morning, with the sun on St Peter's dome; the gates close later in summer.
+    whyAlone: Couples take the terrace at sunset, but at breakfast time the benches under the pines belong to readers and dog walkers.
+    safetyNote: The cobbled Clivo di Rocca Savella down to the river is slippery and often deserted.
+  - id: rome-da-remo
+    name: Pizzeria Da Remo
+    categoryId: food
+    interestIds: [local-classics]
+    lat: 41.8806
+    lon: 12.4754
+    address: Piazza di Santa Maria Liberatrice 44
+    soloScore: 58
+    socialScore: 48
+    costLevel: 1
+    costNote: A pizza, a supplì and a small beer make one of the cheapest sit-down dinners in Rome.
+    durationMin: 50
+    hours: Mon-Sat 19:00-24:00
+    bestTime: On the stroke of seven, the only time that a table for one is easy.
+    whyAlone: You tick your order on a paper slip and the wafer-thin pizza is sized for one, so neither Italian nor a companion is needed.
+    safetyNote: Testaccio's clubs get rowdy much later; Via Marmorata is the lit way to Piramide metro.
+  - id: rome-freni
+    name: Freni e Frizioni
+    categoryId: bars
+    interestIds: [cocktails, local-bars]
+    lat: 41.8912
+    lon: 12.4712
+    address: Via del Politeama 4
+    soloScore: 50
+    socialScore: 75
+    costLevel: 2
+    costNote: At aperitivo time a cocktail comes with enough food to put off dinner.
+    durationMin: 90
+    hours: Daily 18:30-02:00
+    bestTime: A warm evening from half past seven.
+    whyAlone: This former garage empties onto a small raised square where everybody perches on one wall, visitors and students mixed together.
+    safetyNote: Go home along the upper embankment, not the unlit towpath below it.

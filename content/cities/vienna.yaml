@@ -164,3 +164,120 @@ places:
     safetyNote: Reumannplatz has had trouble after dark; the U1 entrance is only steps from the door.
     activityId: swimming
     difficulty: 1
+  - id: vienna-filmmuseum
+    name: Austrian Film Museum
+    localName: Österreichisches Filmmuseum
+    categoryId: music
+    interestIds: [cinema]
+    lat: 48.2046
+    lon: 16.3686
+    address: Augustinerstraße 1
+    soloScore: 96
+    socialScore: 12
+    costLevel: 2
+    costNote: A day membership is added to the ticket for visitors.
+    durationMin: 120
+    bestTime: The early evening screening; it takes a break in high summer.
+    whyAlone: The auditorium under the Albertina is black from floor to ceiling so that nothing exists but the screen, your neighbours included.
+    safetyNote: Horse cabs and taxis share the corner outside, and the cobbles are slippery after rain.
+  - id: vienna-bitzinger
+    name: Bitzinger sausage stand
+    localName: Bitzinger Würstelstand
+    categoryId: food
+    interestIds: [street-food, counter-dining]
+    lat: 48.2043
+    lon: 16.3689
+    address: Albertinaplatz
+    soloScore: 84
+    socialScore: 54
+    costLevel: 1
+    costNote: A Käsekrainer with bread and mustard is a cheap supper, unless you add champagne.
+    durationMin: 20
+    hours: Daily 08:00-04:00
+    bestTime: Just after the opera ends, when evening dress joins the queue.
+    whyAlone: Taxi drivers and opera-goers eat side by side at the same steel ledge, and hardly anyone has company.
+    safetyNote: The melted cheese inside the sausage is scalding, so have it sliced.
+  - id: vienna-zentralfriedhof
+    name: Central Cemetery
+    localName: Wiener Zentralfriedhof
+    categoryId: history
+    interestIds: [quiet-places, memorials]
+    lat: 48.1527
+    lon: 16.4400
+    address: Simmeringer Hauptstraße 234
+    soloScore: 91
+    socialScore: 8
+    costLevel: 1
+    costNote: Only the tram fare and an optional audio guide cost anything.
+    durationMin: 150
+    hours: Daily 08:00-17:00
+    bestTime: An autumn morning, entering at Gate 2 for the composers.
+    whyAlone: Past Beethoven and Schubert the avenues empty completely, and deer graze in the old Jewish section for anyone quiet enough.
+    safetyNote: It is over two square kilometres, so leave half an hour to reach a gate before closing.
+  - id: vienna-phil
+    name: phil
+    categoryId: coffee
+    interestIds: [cafes, bookshops]
+    lat: 48.2003
+    lon: 16.3612
+    address: Gumpendorfer Straße 10–12
+    soloScore: 88
+    socialScore: 36
+    costLevel: 2
+    costNote: Coffee costs less than in the grand cafés, and the books are for sale.
+    durationMin: 75
+    hours: Tue-Sun 09:00-21:00
+    bestTime: Late afternoon on a weekday, avoiding weekend brunch.
+    whyAlone: It is a bookshop furnished like a 1960s living room, where taking something off the shelf to read over a drink is the whole idea.
+    safetyNote: The 57A bus passes very close to the narrow pavement.
+  - id: vienna-musikverein
+    name: Musikverein
+    categoryId: music
+    interestIds: [live-music, classical, architecture]
+    lat: 48.2005
+    lon: 16.3726
+    address: Musikvereinsplatz 1
+    soloScore: 88
+    socialScore: 24
+    costLevel: 1
+    costNote: Standing places at the back of the Golden Hall cost a fraction of a seat.
+    durationMin: 130
+    bestTime: A visiting orchestra or the Symphoniker, and not the costumed Mozart shows.
+    whyAlone: One person who is quick up the stairs gets the front rail of the standing area, with the same sound as the stalls.
+    safetyNote: The standing area gets hot and airless, and coats must go to the cloakroom.
+  - id: vienna-naschmarkt-flea
+    name: Naschmarkt flea market
+    localName: Flohmarkt am Naschmarkt
+    categoryId: markets
+    interestIds: [local-markets, flea-markets]
+    lat: 48.1963
+    lon: 16.3569
+    address: Linke Wienzeile, at Kettenbrückengasse
+    soloScore: 79
+    socialScore: 42
+    costLevel: 1
+    costNote: Prices fall sharply as the dealers start to pack; they want cash.
+    durationMin: 75
+    hours: Sat 06:30-14:00
+    bestTime: Before nine, with Otto Wagner's tiled houses catching the sun.
+    whyAlone: Boxes of old postcards, records and coffee-house spoons reward someone with the patience to go through every one.
+    safetyNote: Pickpockets work the bottleneck by the U-Bahn exit.
+  - id: vienna-kahlenberg
+    name: Stadtwanderweg 1 to the Kahlenberg
+    localName: Kahlenberg
+    categoryId: sport
+    interestIds: [hiking, viewpoints, wine]
+    lat: 48.2760
+    lon: 16.3340
+    address: Am Kahlenberg
+    soloScore: 83
+    socialScore: 34
+    costLevel: 1
+    costNote: A city transport ticket covers the tram to Nussdorf and the bus back from the top.
+    durationMin: 210
+    hours: Daily 00:00-24:00
+    bestTime: A clear autumn weekend, when the vineyard taverns put benches out.
+    whyAlone: The city's own signposts lead you up through woods and vines with no map needed, and there is a bus at the summit if you have had enough.
+    safetyNote: The lanes down through the vineyards are steep and unlit, so set off well before dusk.
+    activityId: hiking
+    difficulty: 1
