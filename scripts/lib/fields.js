@@ -33,7 +33,12 @@ export const textThat = (what, accepts, convert) => narrowed(yup.string(), what,
 
 export const matching = (what, pattern, convert) => textThat(what, (value) => pattern.test(value), convert);
 
-export const oneOf = (values) => textThat(`one of ${values.join(', ')}`, (value) => values.includes(value));
+export const oneOf = (values) =>
+  textThat(
+    `one of ${values.join(', ')}`,
+    (value) => values.includes(value),
+    (typed) => typed.toLowerCase(),
+  );
 
 export const id = () => matching('letters, digits and hyphens', /^[a-z\d][a-z\d-]*$/i);
 

@@ -27,7 +27,9 @@ const NON_LATIN_LETTER = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
 
 const isTimeZone = (name) => name.includes('/') && isKnownZone(name);
 
-const currency = () => textThat('a currency code such as EUR', (code) => Object.hasOwn(CURRENCIES, code));
+const capitals = (typed) => typed.toUpperCase();
+const currency = () =>
+  textThat('a currency code such as EUR', (code) => Object.hasOwn(CURRENCIES, code), capitals);
 const phoneNumber = () => matching('one phone number', /^\+?\d[\d -]*\d$/);
 const order = () => integer(0, 999);
 const pin = { lat: degrees(90), lon: degrees(180) };
@@ -55,7 +57,7 @@ export const country = record({
 export const city = record({
   name: text(),
   otherNames: text().optional(),
-  countryCode: matching('two capitals such as PT', /^[A-Z]{2}$/),
+  countryCode: matching('two letters such as PT', /^[A-Z]{2}$/, capitals),
   countryName: text().optional(),
   currency: currency().optional(),
   region: oneOf(Object.keys(REGIONS)),

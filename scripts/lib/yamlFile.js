@@ -17,7 +17,7 @@ const SYNTAX_HINTS = {
 
 /** Every value is read as text and typed later by its field, so 000 stays 000 and NO stays Norway. */
 export const parseYaml = (source, lineCounter) =>
-  parseDocument(source.replaceAll(NO_BREAK_SPACE, ' '), {
+  parseDocument(source.replaceAll(NO_BREAK_SPACE, ' ').replace(/\r(?!\n)/g, '\n'), {
     schema: 'failsafe',
     prettyErrors: false,
     lineCounter,
@@ -25,8 +25,9 @@ export const parseYaml = (source, lineCounter) =>
 
 export const cityFile = (id) => `cities/${id}.yaml`;
 
-// Valid YAML that would silently lose text, such as the address "Calle 10 #5-22".
+// Valid YAML that would silently lose text, such as an empty file or the address "Calle 10 #5-22".
 function findTraps(doc) {
+  if (!doc.contents) return [{ pos: [0], message: 'is empty' }];
   const traps = [];
   visit(doc, {
     Scalar(_, node) {

@@ -43,8 +43,17 @@ test('a city can speak another language than its country', () => {
   expect(phrases[0]).toMatchObject({ cityId: 'hobart', language: 'en-AU' });
 });
 
+test('an emptied phrase file is a fault, so that a publish cannot remove its phrases', () => {
+  files.write('phrases/nb.yaml', '# Norwegian\n');
+  expect(readCatalogue(files.folder).problems).toMatchObject([
+    { file: 'phrases/nb.yaml', message: 'is empty' },
+  ]);
+});
+
 test.each([
   ['Windows line ends and a byte order mark', (text) => `\uFEFF${text.replaceAll('\n', '\r\n')}`],
+  ['carriage returns alone', (text) => text.replaceAll('\n', '\r')],
+  ['codes in another case', (text) => text.replace(': AU', ': au').replace(': oceania', ': Oceania')],
   ['accents as separate marks', (text) => text.normalize('NFD')],
   ['loosely typed hours', (text) => text.replace('Mon-Sat 09:00-23:30', 'monday – SAT 9:00 – 23.30')],
   ['a typeset minus', (text) => text.replace('-42.8712', '−42.8712')],
