@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, use, useEffect, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/scales.js';
 import { useBottomRoom } from '../hooks/useBottomRoom.js';
 import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
@@ -12,6 +12,14 @@ const typeOf = (row) => (row.heading ? 'heading' : 'item');
 // Otherwise the list scrolls after its first visible row when the order changes.
 const HOLD_SCROLL = { disabled: true };
 
+const ListContext = createContext(null);
+
+// A row's size can arrive after the list has shrunk past it, and FlashList would then throw.
+function ListCell({ index, onLayout, ...props }) {
+  const list = use(ListContext);
+  return <View onLayout={(event) => list.current?.getLayout(index) && onLayout(event)} {...props} />;
+}
+
 /** A virtual list of `rows`, each with a `key`. It goes back to its top whenever `topFor` changes. */
 export function List({ ref, rows, topFor, underTabs, onRefresh, ...props }) {
   const { aboveSystem, aboveTabs } = useBottomRoom();
@@ -21,18 +29,21 @@ export function List({ ref, rows, topFor, underTabs, onRefresh, ...props }) {
     if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToTop({ animated: false });
   }, [topFor]);
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      drawDistance={200}
-      maintainVisibleContentPosition={HOLD_SCROLL}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: underTabs ? aboveTabs : aboveSystem }}
-      refreshControl={usePullToRefresh(onRefresh)}
-      {...props}
-    />
+    <ListContext value={list}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        CellRendererComponent={ListCell}
+        drawDistance={200}
+        maintainVisibleContentPosition={HOLD_SCROLL}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: underTabs ? aboveTabs : aboveSystem }}
+        refreshControl={usePullToRefresh(onRefresh)}
+        {...props}
+      />
+    </ListContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { wallClock } from '../../src/utils/clock.js';
 import { applyFilters, NO_FILTERS, timedPasses } from '../../src/utils/filters.js';
 import { M_PER_DEGREE, metresBetween, offsetFrom } from '../../src/utils/geo.js';
