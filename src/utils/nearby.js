@@ -138,12 +138,12 @@ export function layOutPlaces(places, { centre, camera, size, reserved }) {
 
   // A name that touched another pin's stem would read as that pin's.
   function giveName(pin, bestAvoided) {
-    const avoided = [...taken, ...pins.map(stemBox)];
+    const avoided = [...taken, ...names, ...pins.map(stemBox)];
     pin.name = placeName(pin, [...avoided, ...bestAvoided], size) ?? placeName(pin, avoided, size);
-    if (pin.name) [taken, names].forEach((boxes) => boxes.push(pin.name));
+    if (pin.name) names.push(pin.name);
   }
   const fits = (pin) =>
-    isInside(pinBox(pin), size) && isClear(pinBox(pin), taken) && isClear(stemBox(pin), names);
+    isInside(pinBox(pin), size) && isClear(pinBox(pin), [...taken, ...names]) && isClear(stemBox(pin), names);
 
   for (const [rank, spot] of spots.entries()) {
     const offsets = pins.length < MOST_NUDGED ? NUDGES : NUDGES.slice(0, Number(pins.length < MOST_PINS));
