@@ -19,9 +19,7 @@ export function readRecord(source, path, schema, problems, id) {
 
 export function readRecords(source, path, schema, problems) {
   if (!source) return [];
-  const asList = list()
-    .typeError('must be a list of records, each starting with "- "')
-    .nonNullable('is empty');
+  const asList = list().typeError('must be a list of records, each starting with "- "');
   const items = readRecord(source, path, asList, problems, path.at(-1))?.doc ?? [];
   return items.flatMap((item, index) => {
     const name = (typeof item?.id === 'string' && item.id) || `${path.at(-1) ?? 'record'} no. ${index + 1}`;
